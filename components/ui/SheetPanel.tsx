@@ -1,0 +1,148 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { standardTiming } from '@/lib/motion';
+import { useUiSettings } from '@/lib/uiSettings';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const TALL_SNAP_POINTS = ['100%'];
+/** Height of the scrim that stays visible under the status bar, in points. */
+const TOP_MARGIN = 40;
+
+export interface SheetPanelProps {
+  isOpen: boolean;
+  /** Requests closing. If `isOpen` stays true, the sheet stays open. */
+  onClose: () => void;
+  onExited: () => void;
+  title: string;
+  /** A `content` sheet fits its children and scrolls them; a `tall` sheet holds a SheetList. */
+  size?: 'content' | 'tall';
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+// The library's default background and handle have fixed English accessibility labels.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View className="pointer-events-none rounded-t-[18px] bg-white" style={style} />;
+}
+
+function SheetHandle(): ReactNode {
+  return (
+    <View className="items-center pb-1 pt-2">
+      <View className="h-1 w-10 rounded-full bg-borderStrong" />
+    </View>
+  );
+}
+
+export function SheetPanel({
+  isOpen,
+  onClose,
+  onExited,
+  title,
+  size = 'content',
+  footer,
+  children,
+}: SheetPanelProps): ReactNode {
+  const { labels } = useUiSettings();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [swipeCount, setSwipeCount] = useState(0);
+  const animatedIndex = useSharedValue(-1);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
+  const handleExited = useEffectEvent(onExited);
+  const isTall = size === 'tall';
+
+  // `swipeCount` re-runs the effect, which reopens the sheet when `onClose` declined a swipe.
+  useEffect(() => {
+    if (isOpen) {
+      sheetRef.current?.snapToIndex(0);
+      return undefined;
+    }
+    sheetRef.current?.close();
+    // The library reports no close event when the sheet is closed before its first layout.
+    const timer = setTimeout(() => handleExited(), standardTiming.duration);
+    return () => clearTimeout(timer);
+  }, [isOpen, swipeCount]);
+
+  function handleSwipeClose(): void {
+    if (!isOpen) return;
+    onClose();
+    setSwipeCount((count) => count + 1);
+  }
+
+  const header = (
+    <View className="flex-row items-center gap-3 bg-white pb-2 pl-4 pr-2">
+      <Text role="heading" variant="heading" className="flex-1">
+        {title}
+      </Text>
+      <IconButton icon={X} variant="plain" label={labels.close} onPress={onClose} />
+    </View>
+  );
+  const footerBar = (
+    <View style={{ paddingBottom: insets.bottom }}>
+      {footer ? <View className="gap-2 px-4 pb-4 pt-2">{footer}</View> : null}
+    </View>
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={{ flex: 1 }}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onClose()}
+          className="flex-1 bg-scrim outline-none"
+        />
+      </Animated.View>
+      <View
+        onAccessibilityEscape={onClose}
+        className="w-full max-w-lane flex-1 self-center"
+        style={[styles.lane, { marginTop: insets.top + TOP_MARGIN }]}
+      >
+        <BottomSheet
+          ref={sheetRef}
+          animatedIndex={animatedIndex}
+          animationConfigs={standardTiming}
+          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+          enableDynamicSizing={!isTall}
+          enablePanDownToClose
+          enableOverDrag={false}
+          onClose={handleSwipeClose}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+        >
+          {isTall ? (
+            <View className="flex-1">
+              {header}
+              <View className="flex-1">{children}</View>
+              {footerBar}
+            </View>
+          ) : (
+            <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+              <View>{header}</View>
+              <View className="gap-4 px-4 pb-4">{children}</View>
+              {footerBar}
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ lane: { pointerEvents: 'box-none' } });

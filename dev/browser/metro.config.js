@@ -1,0 +1,7 @@
+const path = require('node:path');
+const { createMetroConfig } = require('../../metro.base.config');
+
+module.exports = {
+  ...createMetroConfig(__dirname),
+  watchFolders: [path.resolve(__dirname, '../..')],
+};
