@@ -1,0 +1,78 @@
+import { chatMessageSchema, chatThreadSchema, readPositionSchema } from '../schemas/chat';
+import {
+  badgesSchema,
+  deviceSchema,
+  notificationIdsSchema,
+  notificationSchema,
+} from '../schemas/notifications';
+import { createPageSchema, pageQuerySchema } from '../schemas/page';
+import type { RouteTable } from './routeDefinition';
+
+export const MESSAGING_ROUTES = {
+  listThreads: {
+    method: 'GET',
+    path: '/threads',
+    summary: 'List chat threads, most recently active first',
+    access: 'user',
+    query: pageQuerySchema,
+    response: createPageSchema(chatThreadSchema),
+  },
+  listMessages: {
+    method: 'GET',
+    path: '/orders/:id/messages',
+    summary: "List an order's messages, newest first",
+    access: 'user',
+    query: pageQuerySchema,
+    response: createPageSchema(chatMessageSchema),
+  },
+  markMessagesRead: {
+    method: 'POST',
+    path: '/orders/:id/messages/read',
+    summary: 'Mark messages as read up to a sequence number',
+    access: 'user',
+    body: readPositionSchema,
+  },
+  listNotifications: {
+    method: 'GET',
+    path: '/notifications',
+    summary: 'List the inbox, newest first',
+    access: 'user',
+    query: pageQuerySchema,
+    response: createPageSchema(notificationSchema),
+  },
+  markNotificationsRead: {
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Mark notifications as read; all of them without `ids`',
+    access: 'user',
+    body: notificationIdsSchema.partial(),
+  },
+  dismissNotifications: {
+    method: 'POST',
+    path: '/notifications/dismiss',
+    summary: 'Remove notifications from the inbox',
+    access: 'user',
+    body: notificationIdsSchema,
+  },
+  getBadges: {
+    method: 'GET',
+    path: '/me/badges',
+    summary: 'Count unread notifications and messages',
+    access: 'user',
+    response: badgesSchema,
+  },
+  registerDevice: {
+    method: 'POST',
+    path: '/devices',
+    summary: "Register this session's push token",
+    access: 'user',
+    body: deviceSchema,
+    response: deviceSchema,
+  },
+  unregisterDevice: {
+    method: 'DELETE',
+    path: '/devices',
+    summary: "Remove this session's push token",
+    access: 'user',
+  },
+} as const satisfies RouteTable;
