@@ -6,7 +6,6 @@ const { withNativeWind } = require('nativewind/metro');
 function createMetroConfig(projectRoot) {
   return withNativeWind(getDefaultConfig(projectRoot), {
     input: path.join(__dirname, 'global.css'),
-    configPath: path.join(__dirname, 'tailwind.config.ts'),
     // The default of 14 would make every Tailwind spacing step 12.5% smaller on phones.
     inlineRem: 16,
     disableTypeScriptGeneration: true,
