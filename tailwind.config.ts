@@ -10,7 +10,10 @@ export default {
   darkMode: 'class',
   theme: {
     colors,
-    fontFamily: { sans: [FONT_FAMILY, 'sans-serif'] },
-    extend: { maxWidth: { lane: `${LANE_WIDTH}px` } },
+    extend: {
+      // On phones NativeWind's preset extends `sans` too, and would override `theme.fontFamily`.
+      fontFamily: { sans: [FONT_FAMILY, 'sans-serif'] },
+      maxWidth: { lane: `${LANE_WIDTH}px` },
+    },
   },
 } satisfies Config;

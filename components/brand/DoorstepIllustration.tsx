@@ -11,9 +11,9 @@ const { clay, hair, lamp, sand, skin, steel, wood } = illustrationColors;
 function Doorway(): ReactNode {
   return (
     <G>
-      <Path d="M30 84h176v76h92v128H30Z" fill={colors.cream} />
-      <Rect x={200} y={152} width={104} height={10} rx={4} fill={colors.sageDark} />
-      <Path d="M30 84h176v16H30ZM30 258h268v30H30Z" fill={sand} />
+      <Path d="M160 288V164a72 72 0 0 1 144 0v124Z" fill={colors.sagePill} />
+      <Rect x={30} y={84} width={176} height={204} fill={colors.cream} />
+      <Path d="M30 84h176v16H30ZM30 258h176v30H30Z" fill={sand} />
       <Path
         d="M56 48h124q16 24 48 22-4 20-26 20H34Q12 90 8 70q32 2 48-22Z"
         fill={colors.sageDark}
@@ -91,7 +91,7 @@ export function DoorstepIllustration(): ReactNode {
         fill={colors.white}
       />
       <StarRow transform="translate(236 36) scale(1.2)" />
-      <VerifiedShield transform="translate(282 92) scale(0.9)" />
+      <VerifiedShield transform="translate(284 98) scale(0.9)" />
     </IntroFrame>
   );
 }

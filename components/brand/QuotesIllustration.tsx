@@ -89,7 +89,7 @@ export function QuotesIllustration(): ReactNode {
       <HomePin transform="translate(112 192) scale(1.05)" />
       <QuoteCard transform="translate(12 50) rotate(-4) scale(0.86)" helmetColor={clay} />
       <QuoteCard transform="translate(166 102) rotate(4) scale(0.84)" helmetColor={water} />
-      <QuoteCard transform="translate(98 224) scale(1.14)" isChosen />
+      <QuoteCard transform="translate(98 232) scale(1.14)" isChosen />
       <Sparkle transform="translate(278 54) scale(1.3)" />
     </IntroFrame>
   );

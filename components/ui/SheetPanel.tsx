@@ -1,7 +1,4 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -11,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { standardTiming } from '@/lib/motion';
 import { useUiSettings } from '@/lib/uiSettings';
 import { IconButton } from './IconButton';
+import { SheetScrollBody } from './SheetScrollBody';
 import { Text } from './Text';
 
 const TALL_SNAP_POINTS = ['100%'];
@@ -133,11 +131,9 @@ export function SheetPanel({
               {footerBar}
             </View>
           ) : (
-            <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
-              <View>{header}</View>
-              <View className="gap-4 px-4 pb-4">{children}</View>
-              {footerBar}
-            </BottomSheetScrollView>
+            <SheetScrollBody header={header} footer={footerBar}>
+              {children}
+            </SheetScrollBody>
           )}
         </BottomSheet>
       </View>

@@ -42,7 +42,7 @@ function renderTab(item: TabBarItem): ReactNode {
         weight={item.isActive ? 'semibold' : 'medium'}
         color={color}
         maxFontSizeMultiplier={1.2}
-        className="text-center"
+        className="-mx-1 text-center"
       >
         {item.label}
       </Text>

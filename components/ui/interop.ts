@@ -4,4 +4,4 @@ import { cssInterop } from 'nativewind';
 
 // NativeWind ignores `className` on third-party components until they are registered.
 cssInterop(Image, { className: 'style' });
-cssInterop(FlashList, { className: 'style', contentContainerClassName: 'contentContainerStyle' });
+cssInterop(FlashList, { contentContainerClassName: 'contentContainerStyle' });
