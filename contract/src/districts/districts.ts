@@ -1,4 +1,4 @@
-import rows from './districtRows.json';
+import tables from './districtRows.json';
 
 /** A county-level division of mainland China. */
 export interface District {
@@ -28,42 +28,75 @@ export interface District {
 
 type Division = Pick<District, 'code' | 'name' | 'shortName' | 'nameEn' | 'pinyin'>;
 
-// Rows stay strings until they are asked for, so loading this module parses nothing. A row is
-// `code|name|shortName|nameEn|pinyin`, and a district's row continues with `|cityCode|lat|lng`.
-const FIELD_SEPARATOR = '|';
+/**
+ * Rows stay strings until they are asked for, so loading this module parses nothing. A row is
+ * `code|nameEn|pinyin|shortNameLength`, and a district's row continues with `|cityCode|lat|lng`.
+ * The Chinese names are kept apart, in row order, because one Chinese character in a row would
+ * make Hermes store the whole row as UTF-16 and double its size.
+ */
+interface Table {
+  names: string;
+  rows: string[];
+}
+
+interface TableReader<Entry> {
+  findEntry: (code: string) => Entry | undefined;
+  listEntries: () => Entry[];
+}
+
+const SEPARATOR = '|';
 const CODE_LENGTH = 6;
 
-const parentsByCode = new Map<string, Division>();
-const districtsByCode = new Map<string, District>();
-let allDistricts: District[] | undefined;
+function createTableReader<Entry>(
+  table: Table,
+  parseRow: (name: string, fields: string[]) => Entry,
+): TableReader<Entry> {
+  const entriesByCode = new Map<string, Entry>();
+  let names: string[] | undefined;
+  let allEntries: Entry[] | undefined;
 
-function findRow(table: string[], code: string): string | undefined {
-  return code.length === CODE_LENGTH ? table.find((row) => row.startsWith(code)) : undefined;
-}
+  function readRow(row: string, index: number): Entry {
+    names ??= table.names.split(SEPARATOR);
+    const code = row.slice(0, CODE_LENGTH);
+    const entry = entriesByCode.get(code) ?? parseRow(names[index] ?? '', row.split(SEPARATOR));
+    entriesByCode.set(code, entry);
+    return entry;
+  }
 
-function parseDivision(fields: string[]): Division {
-  const [code = '', name = '', shortName = '', nameEn = '', pinyin = ''] = fields;
-  return { code, name, shortName, nameEn, pinyin };
-}
+  function scanRows(code: string): Entry | undefined {
+    if (code.length !== CODE_LENGTH) return undefined;
+    const index = table.rows.findIndex((row) => row.startsWith(code));
+    const row = table.rows[index];
+    return row === undefined ? undefined : readRow(row, index);
+  }
 
-function getParent(table: string[], code: string): Division {
-  const cached = parentsByCode.get(code);
-  if (cached) return cached;
-  const row = findRow(table, code);
-  if (!row) throw new Error(`districtRows.json has no city or province with code ${code}`);
-  const parent = parseDivision(row.split(FIELD_SEPARATOR));
-  parentsByCode.set(code, parent);
-  return parent;
-}
-
-function parseDistrict(row: string): District {
-  const fields = row.split(FIELD_SEPARATOR);
-  const division = parseDivision(fields);
-  const [cityCode = '', lat, lng] = fields.slice(-3);
-  const city = getParent(rows.cities, cityCode);
-  const province = getParent(rows.provinces, `${division.code.slice(0, 2)}0000`);
   return {
-    ...division,
+    findEntry: (code) => entriesByCode.get(code) ?? scanRows(code),
+    listEntries: () => (allEntries ??= table.rows.map(readRow)),
+  };
+}
+
+const provinces = createTableReader(tables.provinces, parseDivision);
+const cities = createTableReader(tables.cities, parseDivision);
+const districts = createTableReader(tables.districts, parseDistrict);
+
+function parseDivision(name: string, fields: string[]): Division {
+  const [code = '', nameEn = '', pinyin = '', shortNameLength] = fields;
+  return { code, name, shortName: name.slice(0, Number(shortNameLength)), nameEn, pinyin };
+}
+
+function parseDistrict(name: string, fields: string[]): District {
+  const { code, shortName, nameEn, pinyin } = parseDivision(name, fields);
+  const [cityCode = '', lat, lng] = fields.slice(-3);
+  const city = cities.findEntry(cityCode);
+  const province = provinces.findEntry(`${code.slice(0, 2)}0000`);
+  if (!city || !province) throw new Error(`District ${code} has no city or province row`);
+  return {
+    code,
+    name,
+    shortName,
+    nameEn,
+    pinyin,
     cityCode,
     cityName: city.name,
     cityShortName: city.shortName,
@@ -80,17 +113,10 @@ function parseDistrict(row: string): District {
 }
 
 export function findDistrict(code: string): District | undefined {
-  const cached = districtsByCode.get(code);
-  if (cached) return cached;
-  const row = findRow(rows.districts, code);
-  if (!row) return undefined;
-  const district = parseDistrict(row);
-  districtsByCode.set(code, district);
-  return district;
+  return districts.findEntry(code);
 }
 
 /** Returns every district in code order. Callers share the array and must not mutate it. */
 export function listDistricts(): District[] {
-  allDistricts ??= rows.districts.map(parseDistrict);
-  return allDistricts;
+  return districts.listEntries();
 }
