@@ -1,0 +1,50 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import type { StackParamList } from '@/lib/navigation';
+
+export const linking: LinkingOptions<StackParamList> = {
+  prefixes: [createURL('/')],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Introduction: 'welcome',
+      SignIn: 'sign-in',
+      Code: 'sign-in/code',
+      Legal: 'legal/:document(terms|privacy)',
+      Tabs: {
+        path: '',
+        screens: {
+          Home: 'home',
+          MyRequests: 'my-requests',
+          JobFeed: 'job-feed',
+          MyJobs: 'my-jobs',
+          OperatorQueue: 'queue',
+          CatalogueEditor: 'catalogue-editor',
+          Messages: 'messages',
+          Profile: 'profile',
+        },
+      },
+      TradeGroup: 'trade-group/:groupId',
+      PostRequest: 'post-request',
+      RequestDetail: 'request/:requestId',
+      Addresses: 'addresses',
+      JobDetail: 'job/:requestId',
+      WorkerOnboarding: 'worker-onboarding',
+      WorkerDetail: 'worker/:userId',
+      Certificates: 'certificates',
+      OrderDetail: 'order/:orderId',
+      Review: 'order/:orderId/review',
+      Report: 'order/:orderId/report',
+      Chat: 'order/:orderId/chat',
+      Notifications: 'inbox',
+      EditProfile: 'profile/edit',
+      NotificationSettings: 'profile/notifications',
+      BlockedUsers: 'profile/blocked',
+      Support: 'support',
+      About: 'about',
+      WorkerCase: 'queue/worker/:userId',
+      OrderCase: 'queue/order/:orderId',
+      Lookup: 'lookup',
+    },
+  },
+};

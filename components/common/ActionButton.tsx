@@ -1,0 +1,33 @@
+import { clsx } from 'clsx';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+interface ActionButtonProps extends ComponentProps<typeof Button> {
+  /** Turn off on all but one of a group of buttons. */
+  hasOfflineMessage?: boolean;
+}
+
+/** A button whose action needs the server. Offline, it is disabled and says why. */
+export function ActionButton({
+  hasOfflineMessage = true,
+  isDisabled,
+  className,
+  ...buttonProps
+}: ActionButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <View className={clsx('gap-1.5', className)}>
+      <Button {...buttonProps} isDisabled={isDisabled || !isOnline} />
+      {!isOnline && hasOfflineMessage && (
+        <Text variant="caption" color="warningText" className="text-center">
+          {t('common.offline.action')}
+        </Text>
+      )}
+    </View>
+  );
+}

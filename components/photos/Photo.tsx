@@ -1,0 +1,64 @@
+import type { PhotoSize } from '@jianglin/contract';
+import { clsx } from 'clsx';
+import { Image } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePhotoSource } from '@/hooks/usePhotoSource';
+
+interface PhotoProps {
+  /** An upload URL or a local file name. */
+  photo: string;
+  label: string;
+  size?: PhotoSize;
+  contentFit?: 'cover' | 'contain';
+  /** Keeps the photo out of the image cache, so that the server sees each view of an ID. */
+  isSensitive?: boolean;
+  /** Must set the dimensions. */
+  className: string;
+}
+
+export function Photo({
+  photo,
+  label,
+  size = 'thumbnail',
+  contentFit = 'cover',
+  isSensitive = false,
+  className,
+}: PhotoProps): ReactNode {
+  const { t } = useTranslation();
+  const source = usePhotoSource(photo, size);
+  const isOnline = useIsOnline();
+  // A failure holds for one photo and one connection state, so that reconnecting loads it again.
+  const attempt = `${photo}:${isOnline}`;
+  const [failedAttempt, setFailedAttempt] = useState<string>();
+  return (
+    <View className={clsx('overflow-hidden', contentFit === 'cover' && 'bg-fill', className)}>
+      {failedAttempt === attempt ? (
+        <View
+          accessible
+          role="img"
+          aria-label={t('photos.unavailable')}
+          className="flex-1 items-center justify-center"
+        >
+          <Icon icon={ImageOff} color="ring" />
+        </View>
+      ) : (
+        <Image
+          source={source}
+          recyclingKey={photo}
+          accessibilityLabel={label}
+          contentFit={contentFit}
+          cachePolicy={isSensitive ? 'none' : 'memory-disk'}
+          // A full-size photo can be zoomed past the size of its view.
+          allowDownscaling={size === 'thumbnail'}
+          onError={() => setFailedAttempt(attempt)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+import type { chat as zh } from '../zh/chat';
+
+export const chat: typeof zh = {};

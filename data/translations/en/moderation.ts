@@ -1,0 +1,3 @@
+import type { moderation as zh } from '../zh/moderation';
+
+export const moderation: typeof zh = {};

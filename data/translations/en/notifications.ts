@@ -1,0 +1,3 @@
+import type { notifications as zh } from '../zh/notifications';
+
+export const notifications: typeof zh = {};

@@ -1,0 +1,29 @@
+import { auth } from './auth';
+import { chat } from './chat';
+import { common } from './common';
+import { customer } from './customer';
+import { location } from './location';
+import { moderation } from './moderation';
+import { notifications } from './notifications';
+import { operator } from './operator';
+import { orders } from './orders';
+import { photos } from './photos';
+import { profile } from './profile';
+import { trades } from './trades';
+import { worker } from './worker';
+
+export const zh = {
+  auth,
+  chat,
+  common,
+  customer,
+  location,
+  moderation,
+  notifications,
+  operator,
+  orders,
+  photos,
+  profile,
+  trades,
+  worker,
+};

@@ -1,0 +1,40 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import type { FileStore } from '@/services/ports';
+
+function getUserDirectory(): Directory {
+  const directory = new Directory(Paths.document, 'user');
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+export function getUserFile(fileName: string): File {
+  return new File(getUserDirectory(), fileName);
+}
+
+export const deviceFileStore: FileStore = {
+  async readText(fileName) {
+    const file = getUserFile(fileName);
+    return file.exists ? file.text() : null;
+  },
+  async writeText(fileName, text) {
+    // If the app is killed during the write, the previous version stays whole.
+    const temporaryFile = getUserFile(`${fileName}.tmp`);
+    await temporaryFile.write(text);
+    await temporaryFile.move(getUserFile(fileName), { overwrite: true });
+  },
+  async deleteFile(fileName) {
+    const file = getUserFile(fileName);
+    if (file.exists) file.delete();
+  },
+  async deleteAllFiles() {
+    getUserDirectory().delete();
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+  },
+  getPhotoUri: async (fileName) => getUserFile(fileName).uri,
+  async appendPhoto(form, fieldName, fileName) {
+    const part = { uri: getUserFile(fileName).uri, name: fileName, type: 'image/jpeg' };
+    // React Native's FormData streams a file given by URI, which the DOM's typings do not declare.
+    form.append(fieldName, part as unknown as Blob);
+  },
+};
