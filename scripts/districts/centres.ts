@@ -2,12 +2,14 @@ import { getDistanceKm, type Coordinates } from '../../contract/src/geo';
 import { getPrefectureCode, type County } from './divisions';
 import { deriveNames } from './names';
 import { GEONAMES_KEYS, PREDECESSOR_CODES, PREDECESSOR_PREFECTURE_CODES } from './overrides';
-import { loadAmapPoints, loadGeoNamesPoints, type AmapPoint } from './sources';
+import { loadAmapPoints, loadGeoNamesPoints, type AmapPoint, type GeoNamesPoint } from './sources';
 
 export interface LocatedCounty extends County {
   centre: Coordinates;
 }
 
+/** GeoNames records with one key that are farther apart than this are different places. */
+const MAX_DUPLICATE_DISTANCE_KM = 8;
 const MAX_NEIGHBOUR_DISTANCE_KM = 130;
 const MAX_SPARSE_NEIGHBOUR_DISTANCE_KM = 400;
 /** Inner Mongolia, Heilongjiang, Sichuan, Tibet, Gansu, Qinghai and Xinjiang. */
@@ -37,13 +39,24 @@ function findAmapPoint(county: County, points: AmapPoint[]): AmapPoint | undefin
   );
 }
 
+function findGeoNamesPoint(key: string, points: GeoNamesPoint[]): GeoNamesPoint | undefined {
+  const [match, ...duplicates] = points.filter((point) => point.key === key);
+  if (
+    match &&
+    duplicates.some((other) => getDistanceKm(match, other) > MAX_DUPLICATE_DISTANCE_KM)
+  ) {
+    throw new Error(`GeoNames key ${key} names more than one place`);
+  }
+  return match;
+}
+
 export function locateCounties(counties: County[]): LocatedCounty[] {
   const amapPoints = loadAmapPoints();
   const geoNamesPoints = loadGeoNamesPoints();
   return counties.map((county) => {
     const geoNamesKey = GEONAMES_KEYS[county.code];
     const centre = geoNamesKey
-      ? geoNamesPoints.get(geoNamesKey)
+      ? findGeoNamesPoint(geoNamesKey, geoNamesPoints)
       : findAmapPoint(county, amapPoints);
     if (!centre)
       throw new Error(

@@ -68,7 +68,7 @@ export const GEONAMES_KEYS: Record<string, string> = {
   330110: '02/3301/Cangqian', // 余杭区, whose seat moved
   330114: '02/3301/Hezhuang', // 钱塘区
   360113: '03/3601/Nanchang', // 红谷滩区, the seat of 南昌
-  440311: '30/4403/Guangming', // 光明区
+  440311: '30/4403/Gongming', // 光明区, at 公明街道; two places in 深圳 are named Guangming
   500154: '33/8739734/Hanfeng', // 开州区
   632803: '06/6328/Huatugou', // 茫崖市
   659010: '13/6502/Huyanghe', // 胡杨河市

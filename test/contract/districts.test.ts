@@ -78,6 +78,7 @@ describe('centres', () => {
     ["Cangzhou's 新华区 apart from Shijiazhuang's", '130902', '130105', 150],
     ['漠河市 apart from 加格达奇区, which once had its code', '232701', '232761', 250],
     ['余杭区 apart from 临平区, which kept its seat', '330110', '330113', 25],
+    ['光明区 apart from 宝安区, which has a village of that name', '440311', '440306', 15],
   ])('keep %s', (_description, code, otherCode, minDistanceKm) => {
     expect(getDistanceKm(findDistrict(code), findDistrict(otherCode))).toBeGreaterThan(
       minDistanceKm,
