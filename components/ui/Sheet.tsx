@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Keyboard, Modal } from 'react-native';
+import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { OverlayOutlet } from './Overlay';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
@@ -25,10 +25,6 @@ export function Sheet({ onClosed, ...panelProps }: SheetProps): ReactNode {
   // The modal stays visible after `isOpen` turns false, until the exit animation ends.
   const [isVisible, setIsVisible] = useState(isOpen);
   if (isOpen && !isVisible) setIsVisible(true);
-
-  useEffect(() => {
-    if (isOpen) Keyboard.dismiss();
-  }, [isOpen]);
 
   return (
     <Modal

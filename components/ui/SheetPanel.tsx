@@ -11,9 +11,12 @@ import { IconButton } from './IconButton';
 import { SheetScrollBody } from './SheetScrollBody';
 import { Text } from './Text';
 
-const TALL_SNAP_POINTS = ['100%'];
-/** Height of the scrim that stays visible under the status bar, in points. */
-const TOP_MARGIN = 40;
+/**
+ * Must stay below 100: when the keyboard resizes the container, the library ignores a move to
+ * offset 0, which would leave the sheet behind the keyboard.
+ */
+const MAX_HEIGHT_PERCENT = 94;
+const TALL_SNAP_POINTS = [`${MAX_HEIGHT_PERCENT}%`];
 
 export interface SheetPanelProps {
   isOpen: boolean;
@@ -53,6 +56,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [swipeCount, setSwipeCount] = useState(0);
+  const [availableHeight, setAvailableHeight] = useState<number>();
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
   const handleExited = useEffectEvent(onExited);
@@ -107,7 +111,8 @@ export function SheetPanel({
       <View
         onAccessibilityEscape={onClose}
         className="w-full max-w-lane flex-1 self-center"
-        style={[styles.lane, { marginTop: insets.top + TOP_MARGIN }]}
+        style={[styles.lane, { marginTop: insets.top }]}
+        onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
       >
         <BottomSheet
           ref={sheetRef}
@@ -115,6 +120,7 @@ export function SheetPanel({
           animationConfigs={standardTiming}
           snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
           enableDynamicSizing={!isTall}
+          maxDynamicContentSize={availableHeight && (availableHeight * MAX_HEIGHT_PERCENT) / 100}
           enablePanDownToClose
           enableOverDrag={false}
           onClose={handleSwipeClose}

@@ -1,0 +1,12 @@
+require('tsx/cjs');
+const { name, slug, scheme, version, userInterfaceStyle } = require('../../app.config.ts').default;
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  platforms: ['web'],
+  web: { favicon: '../../assets/icon.png' },
+};
