@@ -1,0 +1,38 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
+
+/** Packages that publish ES modules or untranspiled source. A name matches as a prefix. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'nativewind',
+  'uuid',
+];
+
+/** Jest accepts `watchPlugins` and `passWithNoTests` only outside a project. */
+function createProject({ watchPlugins, passWithNoTests, ...preset }) {
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/fakes/setUpJest.ts'],
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: [createProject(getIOSPreset()), createProject(getAndroidPreset())],
+  // With a cold cache, a file's first test also compiles React Native's lazily loaded modules.
+  testTimeout: 120_000,
+};
