@@ -30,6 +30,12 @@ export const ACCOUNT_ROUTES = {
     summary: 'Check that the process can reach the database',
     access: 'public',
   },
+  getOpenApi: {
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'Get the OpenAPI document',
+    access: 'public',
+  },
   getAppConfig: {
     method: 'GET',
     path: '/config',

@@ -28,6 +28,7 @@ export const chatMessageSchema = z.object({
   clientId: z.string(),
   /** Counts from 1 within the order, with no gaps. */
   sequence: z.int(),
+  /** Both `text` and `photoUrl` are null once the sender has deleted their account. */
   text: z.string().nullable(),
   photoUrl: z.string().nullable(),
   createdAt: timestampField,

@@ -6,6 +6,7 @@ import { parseMobileNumber, removeDigitSeparators } from '../fields/numeric';
 import { VALIDATION_MESSAGES } from '../messages/validationMessages';
 import { ORDER_STATUSES } from '../orderTransitions';
 import { flagSchema, reportSchema } from './moderation';
+import { ORDER_NUMBER_LENGTH } from './orders';
 import { pageQuerySchema } from './page';
 import {
   certificateSchema,
@@ -98,7 +99,7 @@ export type FlagCase = z.output<typeof flagCaseSchema>;
 export const lookupInputSchema = z.object({
   query: z.string().transform((text, context) => {
     const digits = removeDigitSeparators(text).replace(/^#/, '');
-    if (/^\d{8}$/.test(digits)) return digits;
+    if (digits.length === ORDER_NUMBER_LENGTH && /^\d+$/.test(digits)) return digits;
     return parseMobileNumber(text) ?? addIssue(context, VALIDATION_MESSAGES.lookupQuery);
   }),
 });

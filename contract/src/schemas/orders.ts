@@ -12,7 +12,7 @@ import { responseSchema } from './responses';
 import { reviewSchema } from './reviews';
 import { workerSummarySchema } from './workers';
 
-export const RELAY_EXTENSION_LENGTH = 4;
+export const ORDER_NUMBER_LENGTH = 8;
 
 export const statusInputSchema = z.object({
   status: z.enum(ORDER_STATUSES),
@@ -35,7 +35,7 @@ export const doorCodeInputSchema = z.object({ code: createDigitCodeField(LIMITS.
 
 export const orderSchema = z.object({
   id: idField,
-  /** Eight digits, for reading out on the hotline. */
+  /** Read out on the hotline, and dialled as the relay's extension. */
   number: z.string(),
   requestId: idField,
   customerId: idField,
@@ -82,7 +82,7 @@ export type Order = z.output<typeof orderSchema>;
 
 export const relayInputSchema = z.object({
   caller: phoneField,
-  extension: createDigitCodeField(RELAY_EXTENSION_LENGTH),
+  extension: createDigitCodeField(ORDER_NUMBER_LENGTH),
 });
 export type RelayInput = z.output<typeof relayInputSchema>;
 

@@ -22,6 +22,8 @@ export const requestInputSchema = z
     ...addressInputShape,
     ...timeWindowInputShape,
     budgetCny: optionalAmountField,
+    /** The request that this one copies; the workers who quoted on it are notified first. */
+    sourceRequestId: idField.optional(),
   })
   .superRefine(checkCoordinatePair)
   .superRefine(checkSlotIsComplete)

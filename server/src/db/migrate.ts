@@ -1,0 +1,25 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import { type Migration, Migrator } from 'kysely/migration';
+import pg from 'pg';
+
+import { createInitialSchema } from './migrations/001-schema';
+import { installCatalogue } from './migrations/002-catalogue';
+
+/** Append only: a released migration never changes. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-schema': { up: createInitialSchema },
+  '002-catalogue': { up: installCatalogue },
+};
+
+/** Safe in concurrent processes: Kysely's migrator holds an advisory lock. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const pool = new pg.Pool({ connectionString: databaseUrl });
+  const db = new Kysely<unknown>({ dialect: new PostgresDialect({ pool }) });
+  try {
+    const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+    const { error } = await migrator.migrateToLatest();
+    if (error) throw error;
+  } finally {
+    await db.destroy();
+  }
+}

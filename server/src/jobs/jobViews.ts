@@ -1,0 +1,124 @@
+import { getDistanceKm, type JobDetail, type Page, type TabQuery } from '@jianglin/contract';
+import { type Nullable, type SelectQueryBuilder, sql } from 'kysely';
+
+import type { Serializable, UserContext } from '../core/context';
+import { ApiError, createNotFoundError } from '../core/errors';
+import { fetchPage } from '../db/pagination';
+import type { Tables } from '../db/tables';
+import { roundDistanceKm, snapToPrivacyGrid } from '../matching/geometry';
+import { isWorkerMatched } from '../matching/matchingWorkers';
+import {
+  isOpenAt,
+  RESPONSE_COUNT,
+  selectListTab,
+  selectOrderSummary,
+  selectPublicRequestColumns,
+} from '../requests/columns';
+import { getRequestPoint } from '../requests/location';
+import { assertWorkerIsVerified } from '../workers/profile';
+
+interface JobRow extends Omit<Serializable<JobDetail>, 'distanceKm' | 'response'> {
+  lat: number | null;
+  lng: number | null;
+  baseLat: number;
+  baseLng: number;
+  response: JobDetail['response'];
+  isOwnJob: boolean;
+}
+
+type JoinedTables = Omit<Tables, 'orders' | 'responses'> & {
+  orders: Nullable<Tables['orders']>;
+  responses: Nullable<Tables['responses']>;
+};
+
+/** A job that the worker quoted on. One who is no longer verified keeps only their orders. */
+const IS_OWN_JOB = sql<boolean>`(
+  responses.id is not null and (verification = 'verified' or orders.id is not null))`;
+
+function selectJobs(
+  context: UserContext,
+): SelectQueryBuilder<
+  JoinedTables,
+  'requests' | 'workerProfiles' | 'responses' | 'orders',
+  JobRow
+> {
+  const { db, now, userId } = context;
+  return db
+    .selectFrom('requests')
+    .innerJoin('workerProfiles', (join) => join.on('workerProfiles.userId', '=', userId))
+    .leftJoin('responses', (join) =>
+      join
+        .onRef('responses.requestId', '=', 'requests.id')
+        .on('responses.workerId', '=', userId)
+        .on('isLatest', '=', sql.lit(true)),
+    )
+    .leftJoin('orders', (join) =>
+      join.onRef('orders.requestId', '=', 'requests.id').on('orders.workerId', '=', userId),
+    )
+    .select(selectPublicRequestColumns(now))
+    .select(['lat', 'lng', 'baseLat', 'baseLng'])
+    .select([
+      RESPONSE_COUNT.as('responseCount'),
+      sql<JobDetail['response']>`to_json(responses)`.as('response'),
+      selectOrderSummary(context, 'customer').as('order'),
+      IS_OWN_JOB.as('isOwnJob'),
+    ]);
+}
+
+function convertToJobDetail({
+  lat,
+  lng,
+  baseLat,
+  baseLng,
+  ...job
+}: JobRow): Serializable<JobDetail> {
+  const gridPoint = snapToPrivacyGrid(getRequestPoint({ district: job.district, lat, lng }));
+  return {
+    ...job,
+    distanceKm: roundDistanceKm(getDistanceKm({ lat: baseLat, lng: baseLng }, gridPoint)),
+  };
+}
+
+export async function listJobs(
+  context: UserContext,
+  { tab, cursor }: TabQuery,
+): Promise<Page<Serializable<JobDetail>>> {
+  const jobs = selectJobs(context)
+    .where(IS_OWN_JOB)
+    .$narrowType<{ response: NonNullable<JobDetail['response']> }>();
+  const isQuotePending = sql<boolean>`(responses.status = 'active' and ${isOpenAt(context.now)})`;
+  const page = await fetchPage(
+    tab ? jobs.where(selectListTab(isQuotePending), '=', tab) : jobs,
+    cursor,
+    {
+      columns: ['responses.createdAt', 'responses.id'],
+      direction: 'desc',
+      getKey: ({ response }) => [new Date(response.createdAt), response.id],
+    },
+  );
+  return { ...page, items: page.items.map(convertToJobDetail) };
+}
+
+export async function getJob(
+  context: UserContext,
+  requestId: string,
+): Promise<Serializable<JobDetail>> {
+  const job = await selectJobs(context).where('requests.id', '=', requestId).executeTakeFirst();
+  if (job?.isOwnJob) return convertToJobDetail(job);
+  if (!job || !(await isWorkerMatched(context.db, context.userId, requestId))) {
+    await assertWorkerIsVerified(context);
+    throw createNotFoundError();
+  }
+  if (job.status !== 'open') throw new ApiError('request_not_open');
+  return convertToJobDetail(job);
+}
+
+export async function canViewJob(context: UserContext, requestId: string): Promise<boolean> {
+  try {
+    await getJob(context, requestId);
+    return true;
+  } catch (error) {
+    if (error instanceof ApiError) return false;
+    throw error;
+  }
+}

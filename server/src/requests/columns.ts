@@ -1,0 +1,66 @@
+import {
+  ACTIVE_ORDER_STATUSES,
+  type ListTab,
+  type OrderParty,
+  type OrderSummary,
+  type RequestStatus,
+} from '@jianglin/contract';
+import { type AliasedRawBuilder, type Expression, type RawBuilder, sql } from 'kysely';
+
+import type { RequestContext } from '../core/context';
+import { selectDisplayName } from '../core/displayName';
+
+const PUBLIC_COLUMNS = [
+  'requests.id',
+  'requests.tradeId',
+  'requests.description',
+  'requests.photoUrls',
+  'requests.district',
+  'requests.isApproximate',
+  'requests.timePref',
+  'requests.slotDate',
+  'requests.slotPart',
+  'requests.budgetCny',
+  'requests.expiresAt',
+  'requests.createdAt',
+] as const;
+
+export const RESPONSE_COUNT = sql<number>`(
+  select count(*)::int from responses where request_id = requests.id and status <> 'withdrawn')`;
+
+/** A request past its expiry is not open, whether or not the scheduler has reached it. */
+export function isOpenAt(now: Date): RawBuilder<boolean> {
+  return sql`(requests.status = 'open' and requests.expires_at > ${now})`;
+}
+
+/** The columns of `requests` that do not locate the customer. */
+export function selectPublicRequestColumns(
+  now: Date,
+): readonly [...typeof PUBLIC_COLUMNS, AliasedRawBuilder<RequestStatus, 'status'>] {
+  const status = sql<RequestStatus>`
+    case when requests.status = 'open' and not ${isOpenAt(now)}
+      then 'expired' else requests.status end`;
+  return [...PUBLIC_COLUMNS, status.as('status')];
+}
+
+/** Needs `orders` left-joined to the query. */
+export function selectOrderSummary(
+  { language }: RequestContext,
+  counterpart: OrderParty,
+): RawBuilder<OrderSummary | null> {
+  return sql`(
+    select json_build_object(
+      'id', orders.id, 'status', orders.status, 'priceCny', orders.price_cny,
+      'timePref', orders.time_pref, 'slotDate', orders.slot_date, 'slotPart', orders.slot_part,
+      'counterpartName', ${selectDisplayName('users', language)},
+      'hasReview', (select id from reviews where order_id = orders.id) is not null)
+    from users where users.id = ${sql.ref(`orders.${counterpart}Id`)})`;
+}
+
+/** The list tab of a row: its order's when `orders` joined one, and otherwise by `isPending`. */
+export function selectListTab(isPending: Expression<boolean>): RawBuilder<ListTab> {
+  return sql`case
+    when orders.status = any(${ACTIVE_ORDER_STATUSES}) or ${isPending} then 'active'
+    when orders.status = 'completed' then 'completed'
+    else 'cancelled' end`;
+}

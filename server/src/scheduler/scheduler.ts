@@ -1,0 +1,62 @@
+import type { FastifyBaseLogger } from 'fastify';
+
+import type { Context } from '../core/context';
+
+export interface Task {
+  name: string;
+  intervalMs: number;
+  /** Handles one batch of due work, and resolves to true when more may remain. */
+  runBatch(context: Context): Promise<boolean>;
+}
+
+export interface Scheduler {
+  wakeTask(name: string): void;
+  /** Runs each task in turn until it has no due work. */
+  runDueTasks(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Each task has its own loop, so a slow gateway delays no deadline. */
+export function startScheduler(
+  tasks: Task[],
+  createContext: () => Context,
+  log: FastifyBaseLogger,
+): Scheduler {
+  const activeRuns = new Map<Task, Promise<void>>();
+  const requestedTasks = new Set<Task>();
+  let isStopped = false;
+
+  async function drainTask(task: Task): Promise<void> {
+    do {
+      requestedTasks.delete(task);
+      try {
+        if (await task.runBatch(createContext())) requestedTasks.add(task);
+      } catch (error) {
+        log.error({ err: error, task: task.name }, 'Scheduled task failed');
+      }
+    } while (requestedTasks.has(task) && !isStopped);
+    activeRuns.delete(task);
+  }
+
+  /** A request that arrives during a run makes that run take one more batch. */
+  async function runTask(task: Task): Promise<void> {
+    if (isStopped) return;
+    requestedTasks.add(task);
+    if (!activeRuns.has(task)) activeRuns.set(task, drainTask(task));
+    await activeRuns.get(task);
+  }
+
+  const timers = tasks.map((task) => setInterval(runTask, task.intervalMs, task));
+
+  return {
+    wakeTask: (name) => tasks.filter((task) => task.name === name).forEach(runTask),
+    runDueTasks: async () => {
+      for (const task of tasks) await runTask(task);
+    },
+    stop: async () => {
+      isStopped = true;
+      timers.forEach(clearInterval);
+      await Promise.all(activeRuns.values());
+    },
+  };
+}
