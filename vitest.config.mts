@@ -10,7 +10,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['test/server/**/*.test.ts'],
-          globalSetup: 'test/server/support/globalSetup.ts',
+          globalSetup: 'test/support/templateDatabase.ts',
           testTimeout: 120_000,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 30_000, interval: 20 } },
