@@ -20,7 +20,12 @@ function createProject({ watchPlugins, passWithNoTests, ...preset }) {
     testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/fakes/setUpJest.ts'],
-    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/$1',
+      // Metro's entry. The CommonJS build's worklets capture the whole react-native module.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

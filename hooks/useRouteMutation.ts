@@ -1,13 +1,12 @@
 import type { DataTopic, RouteName, RouteResponse } from '@jianglin/contract';
 import { hashKey, useMutation, type MutateOptions } from '@tanstack/react-query';
+import { HttpStatusCode } from 'axios';
 import { useCallback } from 'react';
 import { useConnection } from '@/providers/SessionProvider';
 import { useToast } from '@/providers/ToastProvider';
 import { isClientError } from '@/services/api/apiError';
 import type { RouteRequest } from '@/services/api/client';
 import { invalidateTopics } from '@/services/api/queryTopics';
-
-const HTTP_CONFLICT = 409;
 
 type RouteMutateOptions<Name extends RouteName> = MutateOptions<
   RouteResponse<Name>,
@@ -56,7 +55,7 @@ export function useRouteMutation<Name extends RouteName>(
     },
     onError(error) {
       // A conflict means that the screen shows an outdated state.
-      if (isClientError(error) && error.status === HTTP_CONFLICT) {
+      if (isClientError(error) && error.status === HttpStatusCode.Conflict) {
         void invalidateTopics(queryClient, topics);
       }
     },

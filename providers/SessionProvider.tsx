@@ -25,7 +25,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 
   // A layout effect, so that NetInfo is configured before any child can start a probe.
   useLayoutEffect(() => {
-    if (hasConsented) return monitorConnectivity(ports.apiUrl);
+    if (hasConsented) monitorConnectivity(ports.apiUrl);
   }, [hasConsented, ports.apiUrl]);
 
   if (!state) return null;

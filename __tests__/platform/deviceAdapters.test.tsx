@@ -80,6 +80,14 @@ describe('camera', () => {
     expect(original.exists).toBe(false);
   });
 
+  test('counts a refused storage permission as denied', async () => {
+    const error = Object.assign(new Error(), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    setResult(ImagePicker.requestCameraPermissionsAsync, { granted: true });
+    jest.mocked(ImagePicker.launchCameraAsync).mockRejectedValueOnce(error);
+
+    expect(await camera.takePhoto()).toBe('denied');
+  });
+
   test('recovers the pending result', async () => {
     setResult(ImagePicker.getPendingResultAsync, { assets: [await createCacheFile('original')] });
 

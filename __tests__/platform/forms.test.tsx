@@ -1,14 +1,14 @@
-import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { IDEMPOTENCY_KEY_HEADER } from '@jianglin/contract';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { HomeScreen } from '@/app/customer/HomeScreen';
 import { ReasonSheet } from '@/components/forms/ReasonSheet';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { buildFailure, type RouteAnswers } from '@/test/fakes/fakeApi';
 import { buildReport, IDS, PHOTO_URL } from '@/test/fakes/records';
 import { advanceTime, renderApp } from '@/test/fakes/renderApp';
 
-jest.mock('@/app/customer/HomeScreen', () => ({ HomeScreen: jest.fn() }));
+const mockScreen = <ReportSheetScreen />;
+jest.mock('@/app/customer/HomeScreen', () => ({ HomeScreen: () => mockScreen }));
 
 const handleClose = jest.fn();
 
@@ -45,10 +45,6 @@ async function renderFilledSheet(answers: RouteAnswers = {}) {
     app.api.getCalls('reportOrder').map(({ headers }) => headers[IDEMPOTENCY_KEY_HEADER]);
   return { ...app, getSentKeys };
 }
-
-beforeEach(() => {
-  jest.mocked(HomeScreen).mockImplementation(ReportSheetScreen);
-});
 
 describe('idempotency key', () => {
   test('stays the same for a retry after a timeout', async () => {

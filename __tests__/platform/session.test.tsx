@@ -1,7 +1,6 @@
-import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import NetInfo from '@react-native-community/netinfo';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { HomeScreen } from '@/app/customer/HomeScreen';
 import { AppScreen } from '@/components/common/AppScreen';
 import { PagedList } from '@/components/common/PagedList';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +11,8 @@ import { buildFailure } from '@/test/fakes/fakeApi';
 import { buildNotification, buildPage, buildRequest, buildWorker, IDS } from '@/test/fakes/records';
 import { advanceTime, renderApp } from '@/test/fakes/renderApp';
 
-jest.mock('@/app/customer/HomeScreen', () => ({ HomeScreen: jest.fn() }));
+const mockScreen = <RequestListScreen />;
+jest.mock('@/app/customer/HomeScreen', () => ({ HomeScreen: () => mockScreen }));
 
 function RequestListScreen() {
   const requests = usePagedRouteQuery('listRequests', {});
@@ -37,10 +37,6 @@ async function renderLoadedList() {
   await screen.findByText('Leaking tap');
   return app;
 }
-
-beforeEach(() => {
-  jest.mocked(HomeScreen).mockImplementation(RequestListScreen);
-});
 
 describe('cache', () => {
   test('a list survives an offline restart, under the banner', async () => {

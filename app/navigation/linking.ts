@@ -9,7 +9,7 @@ export const linking: LinkingOptions<StackParamList> = {
     screens: {
       Introduction: 'welcome',
       SignIn: 'sign-in',
-      Code: 'sign-in/code',
+      Code: 'sign-in/code/:phone/:resendAt',
       Legal: 'legal/:document(terms|privacy)',
       Tabs: {
         path: '',

@@ -1,4 +1,3 @@
-import NetInfo from '@react-native-community/netinfo';
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/app/createApp';
 import { browserCamera } from './camera';
@@ -7,9 +6,6 @@ import { createLocalPushChannel } from './localPushChannel';
 import { browserLocator } from './locator';
 import { browserFileStore, browserSecretStore } from './storage';
 import { browserDialer, browserSharing, showSystemNotice } from './systemApps';
-
-// NetInfo listens only to `navigator.connection`, which DevTools' offline mode may not notify.
-window.addEventListener('offline', () => void NetInfo.refresh());
 
 registerRootComponent(
   createApp({

@@ -29,11 +29,23 @@ async function storePhotos({ assets }: ImagePicker.ImagePickerResult): Promise<s
   return fileNames;
 }
 
+/** Before Android 10, launching the camera also asks for the storage permission. */
+function isPermissionError(error: unknown): boolean {
+  return (
+    error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS'
+  );
+}
+
 export const deviceCamera: Camera = {
   async takePhoto() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) return 'denied';
-    return storePhotos(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+    try {
+      return await storePhotos(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+    } catch (error) {
+      if (isPermissionError(error)) return 'denied';
+      throw error;
+    }
   },
   // The system's photo picker needs no permission.
   pickPhotos: async (maxCount) =>

@@ -1,6 +1,12 @@
 import { ERRORS, ROUTES } from '@jianglin/contract';
-import type { ErrorCode, ParsedRouteInput, RouteDefinition } from '@jianglin/contract';
-import type { RouteName, RouteParams, RouteResponse } from '@jianglin/contract';
+import type {
+  ErrorCode,
+  ParsedRouteInput,
+  RouteDefinition,
+  RouteName,
+  RouteParams,
+  RouteResponse,
+} from '@jianglin/contract';
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 interface RouteCall<Name extends RouteName> {

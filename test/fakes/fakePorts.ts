@@ -1,7 +1,15 @@
 import { jest } from '@jest/globals';
 import type { PushMessage } from '@jianglin/contract';
-import type { Camera, Dialer, FileStore, Locator, Ports } from '@/services/ports';
-import type { PushChannel, SecretStore, Sharing } from '@/services/ports';
+import type {
+  Camera,
+  Dialer,
+  FileStore,
+  Locator,
+  Ports,
+  PushChannel,
+  SecretStore,
+  Sharing,
+} from '@/services/ports';
 import { SAMPLE_ADDRESS } from './records';
 
 function createFakeSecretStore(values: Map<string, string>): SecretStore {

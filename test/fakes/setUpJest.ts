@@ -33,6 +33,13 @@ jest.mock('react-native-worklets', () => ({
 }));
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 
+// @gorhom/bottom-sheet logs these for every sheet that the test renderer mounts.
+const BOTTOM_SHEET_WARNINGS = /scrollable node handle|Dependencies should only be used on the web/;
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!BOTTOM_SHEET_WARNINGS.test(message)) logWarning(message, ...details);
+};
+
 // Timers are fake, so this is simulated time.
 configure({ asyncUtilTimeout: 5000 });
 

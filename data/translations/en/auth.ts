@@ -15,7 +15,7 @@ export const auth: typeof zh = {
     },
     quotes: {
       title: 'See quotes,\nthen choose',
-      message: 'Every worker is ID-checked. Compare price, reviews and distance.',
+      message: 'Every worker is ID-checked. Compare prices and reviews.',
     },
     doorstep: {
       title: 'Follow it\nto the finish',

@@ -13,7 +13,7 @@ export const auth = {
     },
     quotes: {
       title: '先看报价\n再选师傅',
-      message: '师傅都经过实名审核，价格、评价、距离一目了然。',
+      message: '师傅都经过实名审核。价格、评价、距离摆在一起，比好了再定。',
     },
     doorstep: {
       title: '从上门到完工\n心里有数',
