@@ -59,6 +59,8 @@ export interface TimelineStep {
   description?: string;
   time?: string;
   tag?: string;
+  /** Content under the step, such as photos. It may hold controls. */
+  attachment?: ReactNode;
 }
 
 function TimelineRow({ step, isLast }: { step: TimelineStep; isLast: boolean }): ReactNode {
@@ -88,6 +90,7 @@ function TimelineRow({ step, isLast }: { step: TimelineStep; isLast: boolean }):
             {step.time}
           </Text>
         ) : null}
+        {step.attachment ? <View className="pt-1.5">{step.attachment}</View> : null}
       </View>
     </View>
   );
@@ -97,7 +100,7 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactNo
   return (
     <View role="list">
       {steps.map((step, index) => (
-        <View key={step.key} accessible role="listitem">
+        <View key={step.key} accessible={!step.attachment} role="listitem">
           <FadeIn delayMs={index * STAGGER_DELAY_MS} offsetY={8}>
             <TimelineRow step={step} isLast={index === steps.length - 1} />
           </FadeIn>

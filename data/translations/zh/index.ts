@@ -9,6 +9,7 @@ import { operator } from './operator';
 import { orders } from './orders';
 import { photos } from './photos';
 import { profile } from './profile';
+import { requests } from './requests';
 import { trades } from './trades';
 import { worker } from './worker';
 
@@ -24,6 +25,7 @@ export const zh = {
   orders,
   photos,
   profile,
+  requests,
   trades,
   worker,
 };

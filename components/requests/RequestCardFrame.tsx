@@ -1,0 +1,77 @@
+import type { Job, TimeWindow } from '@jianglin/contract';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { TradeIcon } from '@/components/trades/TradeIcon';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Divider } from '@/components/ui/Divider';
+import { Icon } from '@/components/ui/Icon';
+import { InfoRow } from '@/components/ui/InfoRow';
+import { Text } from '@/components/ui/Text';
+import { useTrade } from '@/hooks/useCatalogue';
+import { useFormat } from '@/hooks/useFormat';
+
+interface RequestCardFrameProps {
+  request: Pick<Job, 'tradeId' | 'description' | 'createdAt'>;
+  statusChip: ReactNode;
+  timeWindow: TimeWindow;
+  place: string;
+  footerText: string;
+  /** Draws `footerText` in the accent colour, when the user has something to do. */
+  isFooterHighlighted?: boolean;
+  priceText?: string;
+  onPress: () => void;
+}
+
+export function RequestCardFrame({
+  request,
+  statusChip,
+  timeWindow,
+  place,
+  footerText,
+  isFooterHighlighted = false,
+  priceText,
+  onPress,
+}: RequestCardFrameProps): ReactNode {
+  const { formatAge, formatTimeWindow } = useFormat();
+  const trade = useTrade(request.tradeId);
+  return (
+    <Card onPress={onPress} className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <TradeIcon tradeId={request.tradeId} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+            <Text variant="subheading" className="shrink">
+              {trade?.name}
+            </Text>
+            {statusChip}
+          </View>
+          <Text variant="caption" color="muted">
+            {[trade?.groupName, formatAge(request.createdAt)].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+      </View>
+      <View className="gap-1.5">
+        <Text numberOfLines={2}>{request.description}</Text>
+        <InfoRow icon={CalendarClock} text={formatTimeWindow(timeWindow)} />
+        <InfoRow icon={MapPin} text={place} numberOfLines={1} />
+      </View>
+      <Divider />
+      <View className="flex-row items-center gap-2">
+        <Text
+          weight={isFooterHighlighted ? 'semibold' : 'medium'}
+          color={isFooterHighlighted ? 'sage' : 'slate'}
+          numberOfLines={2}
+          className="flex-1"
+        >
+          {footerText}
+        </Text>
+        {priceText ? <Chip label={priceText} tone="tint" /> : null}
+        <Icon icon={ChevronRight} size={18} color="ring" />
+      </View>
+    </Card>
+  );
+}
