@@ -20,6 +20,7 @@ import { photoRoutes } from './photos/routes';
 import { createEventHandler, forceReconnect } from './realtime/eventDelivery';
 import { startEventListener } from './realtime/eventListener';
 import { EVERYONE_ROOM } from './realtime/events';
+import { closeConnectionsOnShutdown } from './realtime/shutdown';
 import { createSocketServer } from './realtime/socketServer';
 import { requestRoutes } from './requests/routes';
 import { startScheduler } from './scheduler/scheduler';
@@ -67,9 +68,7 @@ export async function createServer(ports: ServerPorts): Promise<Server> {
     onError: logConnectionError,
   });
 
-  app.addHook('preClose', async () => {
-    io.engine.close();
-  });
+  closeConnectionsOnShutdown(app, io);
   app.addHook('onClose', async () => {
     await Promise.all([scheduler.stop(), stopEventListener()]);
     await db.destroy();

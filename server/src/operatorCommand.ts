@@ -3,7 +3,11 @@ import { parseMobileNumber } from '@jianglin/contract';
 import { grantOperatorRole, revokeOperatorRole } from './accounts/operatorRole';
 import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
-import { databaseEnvironmentSchema, readEnvironment } from './production/configuration';
+import {
+  databaseEnvironmentSchema,
+  exitOnUnusableSetting,
+  readEnvironment,
+} from './production/configuration';
 
 const [action, ...phoneParts] = process.argv.slice(2);
 const phone = parseMobileNumber(phoneParts.join(''));
@@ -13,7 +17,7 @@ if (!phone || (action !== 'grant' && action !== 'revoke')) {
 }
 
 const { DATABASE_URL } = readEnvironment(databaseEnvironmentSchema);
-await migrateDatabase(DATABASE_URL);
+await migrateDatabase(DATABASE_URL).catch((error) => exitOnUnusableSetting('DATABASE_URL', error));
 const db = createDatabase(DATABASE_URL, console.error);
 if (action === 'grant') {
   await grantOperatorRole(db, phone);

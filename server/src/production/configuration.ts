@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { S3Settings } from '../adapters/s3PhotoStore';
 
+const EXPECTED_PROXIES = 'comma-separated IP addresses or CIDR ranges of the proxies, or "none"';
+
 function createTextSetting(expected: string, minLength = 1): z.ZodString {
   return z.string(expected).min(minLength, expected);
 }
@@ -9,6 +11,7 @@ function createTextSetting(expected: string, minLength = 1): z.ZodString {
 const httpUrlSetting = z.url({ protocol: /^https?$/, error: 'an http(s) URL' });
 const portSetting = z.coerce.number('a TCP port').int().min(0).max(65_535);
 const secretSetting = createTextSetting('a random secret of at least 32 characters', 32);
+const proxyListSchema = z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]));
 
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.string('a postgres:// URL').regex(/^postgres(ql)?:\/\//),
@@ -19,7 +22,7 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   RELAY_SECRET: secretSetting,
   WEBHOOK_SECRET: z
     .string('"whsec_" followed by at least 24 random bytes in base64')
-    .regex(/^whsec_[A-Za-z0-9+/]{32,}={0,2}$/),
+    .regex(/^whsec_([A-Za-z0-9+/]{4}){8,}([A-Za-z0-9+/]{2}==|[A-Za-z0-9+/]{3}=)?$/),
   SMS_WEBHOOK_URL: httpUrlSetting,
   MAIL_WEBHOOK_URL: httpUrlSetting,
   PUSH_WEBHOOK_URL: httpUrlSetting,
@@ -28,18 +31,11 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   RELAY_NUMBER: createTextSetting('the call relay number'),
   COMPANY_NAME: createTextSetting("the company's legal name"),
   ICP_FILING_NUMBER: createTextSetting('the ICP filing number'),
+  // No default: behind an unlisted proxy, every user would share one address's code limit.
   TRUSTED_PROXIES: z
-    .string()
-    .default('')
-    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
-    .pipe(
-      z.array(
-        z.union(
-          [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
-          'IP addresses or CIDR ranges, separated by commas',
-        ),
-      ),
-    ),
+    .string(EXPECTED_PROXIES)
+    .transform((list) => (list === 'none' ? [] : list.split(/[\s,]+/).filter(Boolean)))
+    .refine((proxies) => proxyListSchema.safeParse(proxies).success, EXPECTED_PROXIES),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSetting.default(3000),
   METRICS_HOST: z.string().default('127.0.0.1'),
@@ -85,6 +81,13 @@ export function readEnvironment<Output>(schema: z.ZodType<Output>): Output {
     const name = String(path[0]);
     console.error(`${name} is ${name in variables ? 'invalid' : 'missing'}: expected ${message}`);
   }
+  process.exit(1);
+}
+
+/** For a setting that is well formed, but names something that the server cannot use. */
+export function exitOnUnusableSetting(name: string, error: NodeJS.ErrnoException): never {
+  // A failed connection to a host with several addresses has a code and no message.
+  console.error(`${name} is unusable: ${error.message || error.code}`);
   process.exit(1);
 }
 

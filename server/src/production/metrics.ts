@@ -42,7 +42,7 @@ export function createMetricsApp(server: Server): FastifyInstance {
     done();
   });
 
-  return createFastify().get('/metrics', async (_request, reply) => {
+  return createFastify({ forceCloseConnections: true }).get('/metrics', async (_request, reply) => {
     socketCount.set(server.getSocketCount());
     queueLength.reset();
     // The process metrics matter most while the database is down, so they are still served.

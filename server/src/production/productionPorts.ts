@@ -1,11 +1,18 @@
+import { access, constants } from 'node:fs/promises';
+
 import { createDirectoryPhotoStore } from '../adapters/directoryPhotoStore';
 import { createWebhookSender } from '../adapters/webhookSender';
 import type { PhotoStore, ServerPorts } from '../core/ports';
-import type { Configuration } from './configuration';
+import { type Configuration, exitOnUnusableSetting } from './configuration';
 
 async function createPhotoStore(configuration: Configuration): Promise<PhotoStore> {
-  if ('photoDirectory' in configuration)
+  if ('photoDirectory' in configuration) {
+    // Not created here, so that a mistyped path cannot split the photos over two directories.
+    await access(configuration.photoDirectory, constants.W_OK | constants.X_OK).catch((error) =>
+      exitOnUnusableSetting('PHOTO_DIRECTORY', error),
+    );
     return createDirectoryPhotoStore(configuration.photoDirectory);
+  }
   // Loaded on demand, because the AWS SDK is large.
   const { createS3PhotoStore } = await import('../adapters/s3PhotoStore');
   return createS3PhotoStore(configuration.s3);

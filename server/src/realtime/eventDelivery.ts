@@ -23,8 +23,7 @@ export function createEventHandler(
   scheduler: Scheduler,
   log: FastifyBaseLogger,
 ): (event: ServerEvent) => void {
-  // Messages are too large for an event, so they are read back, one at a time to keep their order.
-  let lastDelivery = Promise.resolve();
+  const lastDeliveries = new Map<string, Promise<void>>();
 
   async function deliverMessage(orderId: string, sequence: number): Promise<void> {
     if (!io.sockets.adapter.rooms.has(orderId)) return;
@@ -36,13 +35,22 @@ export function createEventHandler(
     }
   }
 
+  /** Messages are too large for an event, so they are read back, in sequence within each order. */
+  async function queueDelivery(orderId: string, sequence: number): Promise<void> {
+    const previousDelivery = lastDeliveries.get(orderId) ?? Promise.resolve();
+    const delivery = previousDelivery.then(() => deliverMessage(orderId, sequence));
+    lastDeliveries.set(orderId, delivery);
+    await delivery;
+    if (lastDeliveries.get(orderId) === delivery) lastDeliveries.delete(orderId);
+  }
+
   return (event) => {
     switch (event.type) {
       case 'dataChanged':
         io.to(event.rooms).emit('data:changed', { topics: event.topics });
         break;
       case 'messageStored':
-        lastDelivery = lastDelivery.then(() => deliverMessage(event.orderId, event.sequence));
+        void queueDelivery(event.orderId, event.sequence);
         break;
       case 'accessRevoked':
         io.in(event.room).disconnectSockets(true);

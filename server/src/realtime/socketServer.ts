@@ -18,6 +18,7 @@ import { parseInput } from '../core/errors';
 import { runUserWrite } from '../core/userWrite';
 import { createErrorResponse } from '../http/errorResponse';
 import { negotiateLanguage } from '../http/language';
+import { createEventQueue } from './eventQueue';
 import { EVERYONE_ROOM, OPERATORS_ROOM } from './events';
 
 /** A client can send any arguments, so they are unknown until validated. */
@@ -91,17 +92,23 @@ export function createSocketServer(
     );
   });
 
-  io.on('connection', (socket) => {
-    void socket.join(socket.data.rooms);
+  /** A revocation that arrived during the handshake found the socket in no room. */
+  async function recheckSession(socket: ClientSocket): Promise<void> {
+    const { ok } = await runOperation(socket, async () => {});
+    if (!ok) socket.conn.close();
+  }
 
-    // A socket's events run one at a time, so messages are stored in the order they were sent.
-    let lastEvent = Promise.resolve();
+  io.on('connection', (socket) => {
+    const enqueueEvent = createEventQueue(() => socket.conn.close());
+    void socket.join(socket.data.rooms);
+    enqueueEvent(() => recheckSession(socket));
+
     function handleEvent(
       name: keyof IncomingEvents,
       handler: (context: UserContext, payload: unknown) => Promise<unknown>,
     ): void {
       socket.on(name, (...eventArguments) => {
-        lastEvent = lastEvent.then(async () => {
+        enqueueEvent(async () => {
           const result = await runOperation(socket, (context) =>
             handler(context, eventArguments[0]),
           );

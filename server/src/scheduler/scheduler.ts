@@ -1,12 +1,16 @@
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Context } from '../core/context';
+import { RowError } from './failedRows';
+
+/** More failures than this in one run mean an outage rather than bad rows, so the run ends. */
+const MAX_FAILED_ROW_COUNT = 100;
 
 export interface Task {
   name: string;
   intervalMs: number;
-  /** Handles one batch of due work, and resolves to true when more may remain. */
-  runBatch(context: Context): Promise<boolean>;
+  /** Handles one batch of due work outside `failedRowIds`. Resolves to true when more may remain. */
+  runBatch(context: Context, failedRowIds: string[]): Promise<boolean>;
 }
 
 export interface Scheduler {
@@ -27,12 +31,17 @@ export function startScheduler(
   let isStopped = false;
 
   async function drainTask(task: Task): Promise<void> {
+    const failedRowIds: string[] = [];
     do {
       requestedTasks.delete(task);
       try {
-        if (await task.runBatch(createContext())) requestedTasks.add(task);
+        if (await task.runBatch(createContext(), failedRowIds)) requestedTasks.add(task);
       } catch (error) {
         log.error({ err: error, task: task.name }, 'Scheduled task failed');
+        if (error instanceof RowError && failedRowIds.length < MAX_FAILED_ROW_COUNT) {
+          failedRowIds.push(error.rowId);
+          requestedTasks.add(task);
+        }
       }
     } while (requestedTasks.has(task) && !isStopped);
     activeRuns.delete(task);
