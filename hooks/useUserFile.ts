@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { useConnection } from '@/providers/SessionProvider';
 import { useToast } from '@/providers/ToastProvider';
 
-interface UserFile<Value> {
+export interface UserFile<Value> {
   isLoaded: boolean;
   /** Null when the file is absent or does not match the schema. */
   value: Value | null;

@@ -1,1 +1,35 @@
-export const location = {};
+export const location = {
+  placeholder: '选择区县',
+  locate: '使用当前位置',
+  centreHint: '未定位时，按区县中心计算距离',
+  located: '已精确定位',
+  removeFix: '清除定位',
+  picker: {
+    title: '选择区县',
+    search: '搜索区县',
+    searchPlaceholder: '区县或城市名，可输拼音',
+    nearby: '你附近的区县',
+    provinces: '选择省份',
+    changeCity: '切换城市',
+    changeProvince: '切换省份',
+    noMatchTitle: '没有找到这个区县',
+    noMatchMessage: '试试输入城市名，或清空后按省份查找。',
+  },
+  notices: {
+    denied: '定位权限未开启，请手动选择区县。',
+    unavailable: '暂时无法定位，请手动选择区县。',
+    outside: '你当前不在中国大陆，请手动选择区县。',
+    far: '你离{{district}} {{distance}}，因此未使用当前位置，改按区县中心计算距离。',
+    mismatch: '你离{{district}} {{distance}}。要用当前位置，请改选附近的区县。',
+  },
+  time: {
+    asap: '尽快上门',
+    slot: '预约时间',
+    slots: '上门时段',
+    chinaTime: '均为北京时间',
+    monthPattern: 'yyyy年M月',
+    weekdays: ['一', '二', '三', '四', '五', '六', '日'],
+    previousMonth: '上个月',
+    nextMonth: '下个月',
+  },
+};
