@@ -1,1 +1,63 @@
-export const chat = {};
+export const chat = {
+  title: '聊天',
+  party: { customer: '客户', worker: '师傅' },
+  call: '打电话',
+  viewOrder: '查看订单：{{summary}}',
+  reconnecting: '正在重新连接，连上后消息会自动发出',
+  photo: '照片',
+  viewPhoto: '查看{{name}}发的照片',
+  you: '我',
+  spokenMessage: '{{name}}：{{text}}',
+  erased: '用户已注销，消息已删除',
+  sending: '发送中',
+  sent: '已发送',
+  notSent: '没发出去：{{reason}}',
+  resend: '重发',
+  remove: '删除',
+  removeTitle: '删除这条没发出去的消息？',
+  newMessages_one: '{{count}} 条新消息',
+  newMessages_other: '{{count}} 条新消息',
+  latest: '回到最新',
+  loadEarlier: '查看更早的消息',
+  notice:
+    '改价或改时间，请在订单里发起，对方同意才算数。发生争议或投诉时，平台可以查看这里的记录。',
+  empty: { title: '打个招呼吧', message: '说说几点上门、怎么进小区，也可以发照片。' },
+  composer: {
+    label: '消息内容',
+    placeholder: '发消息',
+    send: '发送',
+    sendPhrase: '发送：{{phrase}}',
+  },
+  phrases: {
+    customer: {
+      beforeVisit: ['师傅，大概几点到？', '家里有人，直接来吧', '到了请打电话', '好的，谢谢'],
+      afterArrival: ['好的，谢谢', '方便发张照片吗？', '请给我回个电话', '辛苦了'],
+    },
+    worker: {
+      beforeVisit: [
+        '我已出发',
+        '我到门口了',
+        '方便发张照片吗？',
+        '路上堵车，晚一点到',
+        '好的，收到',
+      ],
+      afterArrival: ['好的，收到', '我去买配件，马上回来', '请您看一下', '有问题随时找我'],
+    },
+  },
+  threads: {
+    emptyTitle: '还没有消息',
+    emptyMessage: {
+      customer: '选定师傅后，就可以在这里和师傅沟通。',
+      worker: '客户选了您之后，就可以在这里和客户沟通。',
+    },
+    emptyAction: { customer: '看看我的需求', worker: '去找活儿' },
+    noMessages: '还没聊过，打个招呼吧',
+    photo: '[照片]',
+    sending: '[发送中] {{preview}}',
+    notSent: '[没发出去] {{preview}}',
+  },
+  transcript: {
+    empty: '双方没有发过消息。',
+    restricted: '订单有争议或投诉时，才能查看聊天记录。',
+  },
+};
