@@ -23,7 +23,6 @@ export const moderation: typeof zh = {
     confirmTitle: 'Block {{name}}?',
     effect: 'You will not be matched again, and open quotes between you are withdrawn.',
     confirm: 'Block',
-    done: 'Blocked',
     notice: 'You blocked this worker and will not be matched again.',
     undo: 'Unblock',
     undoFor: 'Unblock {{name}}',
