@@ -12,6 +12,8 @@ const MULTILINE_STYLE = { minHeight: 120, maxHeight: 220, verticalAlign: 'top' }
 interface TextFieldProps extends FieldProps, Omit<InputProps, 'className' | 'style'> {
   icon?: IconComponent;
   prefix?: string;
+  /** A button beside the input, between the label and the error. */
+  action?: ReactNode;
 }
 
 export function TextField({
@@ -22,6 +24,7 @@ export function TextField({
   counter,
   icon,
   prefix,
+  action,
   onFocus,
   onBlur,
   ...inputProps
@@ -30,32 +33,35 @@ export function TextField({
   const hasError = Boolean(error);
   return (
     <Field label={label} isRequired={isRequired} hint={hint} error={error} counter={counter}>
-      <View
-        className={clsx(
-          'flex-row items-center gap-2.5 py-0.5 pr-3',
-          icon ? 'pl-1.5' : 'pl-3',
-          getControlClassName({ hasError, isFocused }),
-        )}
-      >
-        {icon && <IconWell icon={icon} size={36} tone="sage" />}
-        {prefix ? <Text variant="subheading">{prefix}</Text> : null}
-        <Input
-          aria-label={label}
-          aria-required={isRequired}
-          aria-invalid={hasError}
-          accessibilityHint={error ?? hint}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          className="flex-1"
-          style={inputProps.multiline ? MULTILINE_STYLE : undefined}
-          {...inputProps}
-        />
+      <View className="flex-row items-center gap-2">
+        <View
+          className={clsx(
+            'flex-1 flex-row items-center gap-2.5 py-0.5 pr-3',
+            icon ? 'pl-1.5' : 'pl-3',
+            getControlClassName({ hasError, isFocused }),
+          )}
+        >
+          {icon && <IconWell icon={icon} size={36} tone="sage" />}
+          {prefix ? <Text variant="subheading">{prefix}</Text> : null}
+          <Input
+            aria-label={label}
+            aria-required={isRequired}
+            aria-invalid={hasError}
+            accessibilityHint={error ?? hint}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            className="flex-1"
+            style={inputProps.multiline ? MULTILINE_STYLE : undefined}
+            {...inputProps}
+          />
+        </View>
+        {action}
       </View>
     </Field>
   );
