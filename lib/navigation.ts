@@ -30,7 +30,9 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   TradeGroup: { groupId: string };
-  PostRequest: { tradeId?: string; editRequestId?: string; copyRequestId?: string } | undefined;
+  PostRequest:
+    | { tradeId?: string; draftId?: string; editRequestId?: string; copyRequestId?: string }
+    | undefined;
   RequestDetail: { requestId: string };
   Addresses: undefined;
 
@@ -51,8 +53,11 @@ export type StackParamList = {
   Support: undefined;
   About: undefined;
 
-  WorkerCase: { userId: string };
-  OrderCase: { orderId: string; reportId?: string };
+  /** With `queue`, a decision opens that queue's next case. */
+  WorkerCase: { userId: string; queue?: 'workers' };
+  OrderCase: { orderId: string; reportId?: string; queue?: 'disputes' | 'reports' };
+  CertificateCase: { certificateId: string };
+  FlagCase: { flagId: string };
   Lookup: undefined;
 };
 

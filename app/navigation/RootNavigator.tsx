@@ -20,6 +20,8 @@ import { AddressesScreen } from '@/app/customer/AddressesScreen';
 import { PostRequestScreen } from '@/app/customer/PostRequestScreen';
 import { RequestDetailScreen } from '@/app/customer/RequestDetailScreen';
 import { TradeGroupScreen } from '@/app/customer/TradeGroupScreen';
+import { CertificateCaseScreen } from '@/app/operator/CertificateCaseScreen';
+import { FlagCaseScreen } from '@/app/operator/FlagCaseScreen';
 import { LookupScreen } from '@/app/operator/LookupScreen';
 import { OrderCaseScreen } from '@/app/operator/OrderCaseScreen';
 import { WorkerCaseScreen } from '@/app/operator/WorkerCaseScreen';
@@ -78,6 +80,8 @@ const OPERATOR_SCREENS = (
   <>
     <Stack.Screen name="WorkerCase" component={WorkerCaseScreen} />
     <Stack.Screen name="OrderCase" component={OrderCaseScreen} />
+    <Stack.Screen name="CertificateCase" component={CertificateCaseScreen} />
+    <Stack.Screen name="FlagCase" component={FlagCaseScreen} />
     <Stack.Screen name="Lookup" component={LookupScreen} />
   </>
 );

@@ -44,6 +44,8 @@ export const linking: LinkingOptions<StackParamList> = {
       About: 'about',
       WorkerCase: 'queue/worker/:userId',
       OrderCase: 'queue/order/:orderId',
+      CertificateCase: 'queue/certificate/:certificateId',
+      FlagCase: 'queue/flag/:flagId',
       Lookup: 'lookup',
     },
   },

@@ -19,6 +19,8 @@ interface PhotoProps {
   isSensitive?: boolean;
   /** Must set the dimensions. */
   className: string;
+  onLoad?: () => void;
+  onError?: () => void;
 }
 
 export function Photo({
@@ -28,6 +30,8 @@ export function Photo({
   contentFit = 'cover',
   isSensitive = false,
   className,
+  onLoad,
+  onError,
 }: PhotoProps): ReactNode {
   const { t } = useTranslation();
   const source = usePhotoSource(photo, size);
@@ -55,7 +59,11 @@ export function Photo({
           cachePolicy={isSensitive ? 'none' : 'memory-disk'}
           // A full-size photo can be zoomed past the size of its view.
           allowDownscaling={size === 'thumbnail'}
-          onError={() => setFailedAttempt(attempt)}
+          onLoad={onLoad}
+          onError={() => {
+            setFailedAttempt(attempt);
+            onError?.();
+          }}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -18,7 +18,7 @@ const QUERY_TOPICS = {
   getFeedSummary: ['jobs', 'account'],
   listJobs: ['jobs', 'orders'],
   getJob: ['jobs', 'orders'],
-  getOrder: ['orders', 'threads'],
+  getOrder: ['orders', 'threads', 'operator'],
   listThreads: ['threads', 'orders'],
   listMessages: [],
   listNotifications: ['notifications'],
