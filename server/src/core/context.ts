@@ -1,6 +1,7 @@
 import type { Language, Role } from '@jianglin/contract';
 
 import type { Database } from '../db/database';
+import type { Operand } from '../db/precompiledQuery';
 import type { ServerPorts } from './ports';
 
 export interface Context {
@@ -19,6 +20,14 @@ export interface UserContext extends RequestContext {
   userId: string;
   sessionId: string;
   roles: Role[];
+}
+
+/** What a query reads of a UserContext, in a form that `precompileQuery` accepts. */
+export interface QueryContext {
+  db: Database;
+  now: Operand<Date>;
+  language: Operand<Language>;
+  userId: Operand<string>;
 }
 
 /** An API value before serialisation, where a Date may stand for a timestamp string. */

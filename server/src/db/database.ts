@@ -30,19 +30,21 @@ function getStatementName(text: string): string {
  * most of them. SQL text must not grow with input: pass a list as one array parameter.
  */
 function createPreparingClient(client: pg.PoolClient): PostgresPoolClient {
-  let isConnectionBroken = false;
+  let connectionError: unknown;
   async function runQuery(text: string, values: unknown[]): Promise<unknown> {
+    // A rollback would otherwise queue behind the query that timed out.
+    if (connectionError) throw connectionError;
     try {
       return await client.query({ name: getStatementName(text), text, values });
     } catch (error) {
-      isConnectionBroken ||= !(error instanceof pg.DatabaseError);
+      if (!(error instanceof pg.DatabaseError)) connectionError = error;
       throw error;
     }
   }
   return {
     // Kysely's type also has a cursor overload, which this server does not use.
     query: runQuery as PostgresPoolClient['query'],
-    release: (shouldDestroy) => client.release(shouldDestroy || isConnectionBroken),
+    release: (shouldDestroy) => client.release(shouldDestroy || connectionError !== undefined),
   };
 }
 

@@ -1,5 +1,5 @@
 import { idField, type RouteDefinition, type RouteName, ROUTES } from '@jianglin/contract';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import { z } from 'zod';
 
 import { authenticateUser } from '../auth/authenticate';
@@ -65,23 +65,33 @@ async function runHandler(
   );
 }
 
+export function createRouteOptions(
+  name: string,
+  route: RouteDefinition,
+  routeHandler: (context: UserContext, input: never) => Promise<unknown>,
+  createContext: () => Context,
+): RouteOptions {
+  // RouteHandlers ties each handler to its route's types; one function cannot express that pairing.
+  const handler = routeHandler as UntypedHandler;
+  return {
+    method: route.method,
+    url: route.path,
+    schema: createRouteSchema(name, route),
+    handler: async (request, reply) => {
+      const language = negotiateLanguage(request.headers['accept-language']);
+      const result = await runHandler(route, handler, { ...createContext(), language }, reply);
+      return reply.sent ? reply : reply.code(result === undefined ? 204 : 200).send(result);
+    },
+  };
+}
+
 export function registerRoutes(
   app: FastifyInstance,
   handlers: RouteHandlers,
   createContext: () => Context,
 ): void {
   for (const [name, route] of Object.entries(ROUTES)) {
-    // RouteHandlers ties each handler to its route's types; a loop cannot express that pairing.
-    const handler = handlers[name as RouteName] as UntypedHandler;
-    app.route({
-      method: route.method,
-      url: route.path,
-      schema: createRouteSchema(name, route),
-      handler: async (request, reply) => {
-        const language = negotiateLanguage(request.headers['accept-language']);
-        const result = await runHandler(route, handler, { ...createContext(), language }, reply);
-        return reply.sent ? reply : reply.code(result === undefined ? 204 : 200).send(result);
-      },
-    });
+    // Object.entries types its keys as string.
+    app.route(createRouteOptions(name, route, handlers[name as RouteName], createContext));
   }
 }

@@ -9,8 +9,6 @@ import { convertChordSquaredToKm, roundDistanceKm } from '../matching/geometry';
 import { isOpenAt, selectPublicRequestColumns } from '../requests/columns';
 import { assertWorkerIsVerified } from '../workers/profile';
 
-type FeedRow = Omit<Serializable<Job>, 'distanceKm'> & { chordSquared: number };
-
 const feedCursorSchema = z.tuple([z.coerce.number(), idField]);
 const FIRST_PAGE_KEY = [-1, '00000000-0000-0000-0000-000000000000'];
 
@@ -33,14 +31,17 @@ export async function listFeed(
   { cursor }: PageQuery,
 ): Promise<Page<Serializable<Job>>> {
   const [afterChordSquared, afterId] = decodeCursor(cursor, feedCursorSchema) ?? FIRST_PAGE_KEY;
-  const { rows } = await sql<FeedRow>`
-    select ${sql.join(selectPublicRequestColumns(context.now))}, chord_squared
-    from (
-      select * from ${selectFeedEntries(context)} as entries
-      where (chord_squared, id) > (${afterChordSquared}, ${afterId})
-      order by chord_squared, id limit ${sql.lit(PAGE_FETCH_COUNT)}) as page
-    join requests using (id)
-    order by chord_squared, page.id`.execute(context.db);
+  const page = sql<{ id: string; chordSquared: number }>`(
+    select * from ${selectFeedEntries(context)} as entries
+    where (chord_squared, id) > (${afterChordSquared}, ${afterId})
+    order by chord_squared, id limit ${sql.lit(PAGE_FETCH_COUNT)})`;
+  const rows = await context.db
+    .selectFrom(page.as('page'))
+    .innerJoin('requests', 'requests.id', 'page.id')
+    .select([...selectPublicRequestColumns(context.now), 'chordSquared'])
+    .orderBy('chordSquared')
+    .orderBy('page.id')
+    .execute();
 
   // Only a verified worker has coverage, so any row already proves verification.
   if (rows.length === 0) await assertWorkerIsVerified(context);

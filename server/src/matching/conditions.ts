@@ -1,5 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 
+import type { Operand } from '../db/precompiledQuery';
+
 /** The matching rule, between a row of `requests` and a row of `worker_coverage`. */
 export const IS_REQUEST_COVERED = sql<boolean>`(
   requests.trade_id = worker_coverage.trade_id
@@ -9,7 +11,7 @@ export const IS_REQUEST_COVERED = sql<boolean>`(
     <= worker_coverage.max_chord_squared)`;
 
 /** An array of the users never matched with `userId`: themself, and blocks in either direction. */
-export function selectExcludedUserIds(userId: string): RawBuilder<string[]> {
+export function selectExcludedUserIds(userId: Operand<string>): RawBuilder<string[]> {
   return sql`array(
     select ${userId}::uuid
     union all select blocked_id from blocks where blocker_id = ${userId}

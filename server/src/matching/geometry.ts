@@ -5,7 +5,7 @@ import { convertToRadians, type Coordinates, EARTH_RADIUS_KM } from '@jianglin/c
  * haversine of their angle, so comparing chords is exact and needs no trigonometry for each row.
  */
 
-const PRIVACY_GRID_DEGREES = 0.005;
+export const PRIVACY_GRID_DEGREES = 0.005;
 /** Keeps a point on the circle inside the bounding box despite rounding. */
 const MARGIN_TOLERANCE_DEGREES = 1e-9;
 

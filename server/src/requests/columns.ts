@@ -9,6 +9,7 @@ import { type AliasedRawBuilder, type Expression, type RawBuilder, sql } from 'k
 
 import type { RequestContext } from '../core/context';
 import { selectDisplayName } from '../core/displayName';
+import type { Operand } from '../db/precompiledQuery';
 
 const PUBLIC_COLUMNS = [
   'requests.id',
@@ -29,13 +30,13 @@ export const RESPONSE_COUNT = sql<number>`(
   select count(*)::int from responses where request_id = requests.id and status <> 'withdrawn')`;
 
 /** A request past its expiry is not open, whether or not the scheduler has reached it. */
-export function isOpenAt(now: Date): RawBuilder<boolean> {
+export function isOpenAt(now: Operand<Date>): RawBuilder<boolean> {
   return sql`(requests.status = 'open' and requests.expires_at > ${now})`;
 }
 
 /** The columns of `requests` that do not locate the customer. */
 export function selectPublicRequestColumns(
-  now: Date,
+  now: Operand<Date>,
 ): readonly [...typeof PUBLIC_COLUMNS, AliasedRawBuilder<RequestStatus, 'status'>] {
   const status = sql<RequestStatus>`
     case when requests.status = 'open' and not ${isOpenAt(now)}
