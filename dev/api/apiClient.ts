@@ -31,6 +31,13 @@ export class ApiCallError extends Error {
   }
 }
 
+export function createPhotoForm(purpose: UploadPurpose, content: Buffer): FormData {
+  const form = new FormData();
+  form.set('purpose', purpose);
+  form.set('file', new Blob([new Uint8Array(content)]), 'photo');
+  return form;
+}
+
 /** Calls the HTTP API from Node, for the seed, the tests and the benchmark. */
 export class ApiClient {
   constructor(
@@ -71,9 +78,7 @@ export class ApiClient {
   }
 
   async uploadPhoto(purpose: UploadPurpose, content: Buffer): Promise<string> {
-    const body = new FormData();
-    body.set('purpose', purpose);
-    body.set('file', new Blob([new Uint8Array(content)]), 'photo');
+    const body = createPhotoForm(purpose, content);
     const { url } = await this.callRoute('uploadPhoto', { body });
     return url;
   }

@@ -21,7 +21,10 @@ const STATUS_REASONS: Partial<Record<OrderStatus, string>> = {
   cancelled: '临时有事，赶不过去',
 };
 
-export async function getTradeId({ db }: ServerAccess, tradeKey: string): Promise<string> {
+export async function getTradeId(
+  { db }: Pick<ServerAccess, 'db'>,
+  tradeKey: string,
+): Promise<string> {
   const trade = await db
     .selectFrom('trades')
     .select('id')
