@@ -11,6 +11,8 @@ export interface UserFile<Value> {
   value: Value | null;
   /** Null deletes the file. */
   saveValue: (value: Value | null) => void;
+  /** Saves a function of the latest value, which may be newer than the rendered one. */
+  updateValue: (getNextValue: (value: Value | null) => Value | null) => void;
 }
 
 /** A JSON value on the device, such as a draft. It survives a restart; sign-out deletes it. */
@@ -41,5 +43,13 @@ export function useUserFile<Value>(fileName: string, schema: z.ZodType<Value>): 
     [fileName, queryClient, userFiles, showToast, t],
   );
 
-  return { isLoaded: !isPending, value: data ?? null, saveValue };
+  const updateValue = useCallback<UserFile<Value>['updateValue']>(
+    (getNextValue) =>
+      saveValue(
+        getNextValue(queryClient.getQueryData<Value | null>(['userFile', fileName]) ?? null),
+      ),
+    [fileName, queryClient, saveValue],
+  );
+
+  return { isLoaded: !isPending, value: data ?? null, saveValue, updateValue };
 }

@@ -23,7 +23,10 @@ export function FormTimeWindowField({ label }: { label: string }): ReactNode {
   const { formatSlotPart } = useFormat();
   const now = useNow(CLOCK_INTERVAL_MS);
   const timePref = useController<OptionalTimeWindow, 'timePref'>({ name: 'timePref' });
-  const slotDate = useController<OptionalTimeWindow, 'slotDate'>({ name: 'slotDate' });
+  const slotDate = useController<OptionalTimeWindow, 'slotDate'>({
+    name: 'slotDate',
+    rules: { deps: 'slotPart' },
+  });
   const slotPart = useController<OptionalTimeWindow, 'slotPart'>({ name: 'slotPart' });
   const isSlot = timePref.field.value === 'slot';
   const minDate = getFirstBookableDate(now);

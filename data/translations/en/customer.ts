@@ -1,3 +1,95 @@
 import type { customer as zh } from '../zh/customer';
 
-export const customer: typeof zh = {};
+export const customer: typeof zh = {
+  home: {
+    address: 'Service address',
+    addAddress: 'Add your address',
+    activeOrders: 'Active orders',
+    seeAll: 'See all',
+    noOrders: 'No orders yet',
+    noOrdersHint: 'Pick a service to get quotes nearby',
+    ordersUnavailable: 'Your orders could not be loaded',
+    services: 'Services',
+    urgent: {
+      title: 'Can’t wait?',
+      message: 'Workers nearby are told as soon as you publish',
+      pipe_repair: 'Burst pipe',
+      high_voltage_check: 'No power',
+      door_unlocking: 'Locked out',
+    },
+  },
+  tradeGroup: {
+    title: 'Services',
+    missing: 'This group does not exist',
+    goHome: 'Go to Home',
+  },
+  draft: {
+    resume: 'Continue your draft',
+    delete: 'Delete draft',
+    deleteTitle: 'Delete this draft?',
+    deleteMessage: 'Its text and photos will not be kept.',
+    startOver: 'Start over',
+  },
+  post: {
+    title: 'Post Request',
+    editTitle: 'Edit request',
+    publish: 'Publish',
+    save: 'Save changes',
+    saved: 'Request updated',
+    trade: 'Trade',
+    chooseTrade: 'Choose a trade',
+    phrases: 'Tap what applies',
+    description: 'Description',
+    descriptionPlaceholder: 'What needs doing? Details bring better quotes',
+    descriptionHint: '{{minLength}} characters or more',
+    photos: 'Photos (optional)',
+    photosHint: 'Workers nearby see these, so leave out your door number',
+    time: 'When',
+    budget: 'Budget (optional)',
+    budgetPlaceholder: 'Whole yuan',
+    limitTitle: 'Too many open requests',
+  },
+  safety: {
+    leak: {
+      title: 'Leaking now? Shut off the water',
+      advice:
+        'Close the valve by the meter. If water has reached a socket, keep out of it and cut the power from a dry spot.',
+    },
+    electric: {
+      title: 'Sparks or burning? Cut the power',
+      advice:
+        'With dry hands, turn the main breaker off and leave it off. Touch no bare wires. In a fire, use no water: get out and call 119.',
+    },
+    gas: {
+      title: 'Smell gas? Close the valve, open windows and get out',
+      advice: 'Use no flame, switch or phone indoors. Call the gas company or 119 from outside.',
+    },
+  },
+  address: {
+    label: 'Address',
+    district: 'District',
+    line: 'Street address',
+    linePlaceholder: 'Street, building and flat',
+    privacy: 'Only the worker you choose sees the street address',
+    pinRemoved: 'The address changed, so its old pin was removed',
+    save: 'Save this address',
+    change: 'Change',
+    changeLabel: 'Change address',
+    choose: 'Choose a saved address',
+    useNew: 'Use a new address',
+  },
+  addresses: {
+    title: 'Saved addresses',
+    hint: 'A new request starts with the selected address.',
+    emptyTitle: 'No saved addresses',
+    emptyMessage: 'Save one now, and skip the typing when something breaks.',
+    add: 'Add address',
+    edit: 'Edit address',
+    editLabel: 'Edit {{name}}',
+    name: 'Name (optional)',
+    namePlaceholder: 'Home, office, parents’ flat',
+    delete: 'Delete address',
+    deleteTitle: 'Delete this address?',
+    deleteMessage: 'Published requests keep their address.',
+  },
+};
