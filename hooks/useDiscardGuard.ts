@@ -17,12 +17,16 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
 }
 
 /** Asks before the screen closes with unsaved input. Call the result after a successful save. */
-export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => void): () => void {
   const navigation = useAppNavigation();
   const confirmDiscard = useDiscardConfirmation();
   const isReleasedRef = useRef(false);
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (isReleasedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isReleasedRef.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
   return () => {
     isReleasedRef.current = true;

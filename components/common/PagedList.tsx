@@ -20,6 +20,8 @@ interface PagedListProps<Item> {
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
   skeleton?: ReactNode;
+  /** Replaces the list's own refetch, when pulling down must also refresh the header. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 export function PagedList<Item>({
@@ -29,6 +31,7 @@ export function PagedList<Item>({
   empty,
   header,
   skeleton = <CardListSkeleton />,
+  onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -39,7 +42,7 @@ export function PagedList<Item>({
 
   async function handleRefresh(): Promise<void> {
     setIsRefreshing(true);
-    await query.refetch();
+    await onRefresh();
     setIsRefreshing(false);
   }
 
