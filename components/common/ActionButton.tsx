@@ -11,6 +11,17 @@ interface ActionButtonProps extends ComponentProps<typeof Button> {
   hasOfflineMessage?: boolean;
 }
 
+export function OfflineActionMessage(): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (isOnline) return null;
+  return (
+    <Text variant="caption" color="warningText" className="text-center">
+      {t('common.offline.action')}
+    </Text>
+  );
+}
+
 /** A button whose action needs the server. Offline, it is disabled and says why. */
 export function ActionButton({
   hasOfflineMessage = true,
@@ -18,16 +29,11 @@ export function ActionButton({
   className,
   ...buttonProps
 }: ActionButtonProps): ReactNode {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
     <View className={clsx('gap-1.5', className)}>
       <Button {...buttonProps} isDisabled={isDisabled || !isOnline} />
-      {!isOnline && hasOfflineMessage && (
-        <Text variant="caption" color="warningText" className="text-center">
-          {t('common.offline.action')}
-        </Text>
-      )}
+      {hasOfflineMessage && <OfflineActionMessage />}
     </View>
   );
 }

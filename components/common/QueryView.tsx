@@ -14,6 +14,11 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** A cached copy outlasts a network failure, but not the server's refusal to show it. */
+export function getShownData<Data>(query: QueryViewProps<Data>['query']): Data | undefined {
+  return isClientError(query.error) ? undefined : query.data;
+}
+
 /** Renders `children` with the query's data, or else its loading, offline or error state. */
 export function QueryView<Data>({
   query,
@@ -23,8 +28,8 @@ export function QueryView<Data>({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
-  // A cached copy outlasts a network failure, but not the server's refusal to show it.
-  if (query.data !== undefined && !isClientError(query.error)) return children(query.data);
+  const data = getShownData(query);
+  if (data !== undefined) return children(data);
   if (!isOnline) {
     return (
       <EmptyState

@@ -12,8 +12,13 @@ import { useFormat } from '@/hooks/useFormat';
 
 const BREAKDOWN_FIELDS = ['labourCny', 'materialsCny', 'callOutCny'] as const;
 
+interface QuoteTermsProps {
+  response: JobResponse;
+  header?: ReactNode;
+}
+
 /** The optional parts of a quote, without its total. Renders nothing for a price alone. */
-export function QuoteTerms({ response }: { response: JobResponse }): ReactNode {
+export function QuoteTerms({ response, header }: QuoteTermsProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { arrivalMinutes, warrantyDays, note } = response;
@@ -41,6 +46,7 @@ export function QuoteTerms({ response }: { response: JobResponse }): ReactNode {
   }
   return (
     <View className="gap-2">
+      {header}
       {breakdown.length > 0 && (
         <View className="gap-1 rounded-lg bg-fillFaint px-3 py-2">
           {breakdown.map(({ field, amountCny }) => (

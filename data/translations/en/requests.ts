@@ -70,19 +70,15 @@ export const requests: typeof zh = {
   republish: {
     action: 'Republish',
     done: 'Request republished',
-    slotEnded: 'The original time has passed. Pick a new one',
   },
   quotes: {
     title: 'Quotes ({{quoteCount}})',
-    emptyTitle: 'Quotes appear here as they arrive',
-    emptyMessage: 'No need to wait here. You will be notified of each one.',
+    waiting: 'Quotes appear here as they arrive, and you are notified of each one.',
     cardLabel: 'Quote from {{name}}',
-    viewWorker: 'View the page of {{name}}',
     sortLabel: 'Sort quotes by',
     sort: { price: 'Price', rating: 'Rating', distance: 'Distance' },
     lowest: 'Lowest',
-    distance: '{{distance}} away',
-    flag: 'Flag the quote from {{name}}',
+    showMore: 'Show more quotes',
     choose: 'Choose this worker',
     chooseTitle: 'Choose {{name}}?',
     chooseMessage:

@@ -56,19 +56,15 @@ export const requests = {
   republish: {
     action: '重新发布',
     done: '已重新发布',
-    slotEnded: '原来的上门时间已过，请重新选一个',
   },
   quotes: {
     title: '师傅报价（{{quoteCount}}）',
-    emptyTitle: '报价会自动出现在这里',
-    emptyMessage: '不用守着，有师傅报价会通知您。',
+    waiting: '报价会自动出现在这里，也会通知您，不用守着。',
     cardLabel: '{{name}}的报价',
-    viewWorker: '查看{{name}}的主页',
     sortLabel: '报价排序',
     sort: { price: '价格低', rating: '评分高', distance: '距离近' },
     lowest: '最低价',
-    distance: '距您{{distance}}',
-    flag: '举报{{name}}的报价',
+    showMore: '查看更多报价',
     choose: '选这位师傅',
     chooseTitle: '选择{{name}}？',
     chooseMessage:
