@@ -20,6 +20,12 @@ export function useJobs(tab: ListTab): PagedQuery<JobDetail> {
   return usePagedRouteQuery('listJobs', { query: { tab } });
 }
 
+/** The worker's quoted prices by job id, from the loaded pages of their active jobs. */
+export function useStandingQuotes(): Map<string, number | undefined> {
+  const { data: jobs = [] } = useJobs('active');
+  return new Map(jobs.map((job) => [job.id, job.response?.quoteCny]));
+}
+
 /** A row of `listJobs` comes first, since a feed row lacks the worker's own response. */
 function findListedJob(queryClient: QueryClient, id: string): JobDetail | undefined {
   const row = ['listJobs', 'listFeed']

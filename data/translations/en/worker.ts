@@ -81,7 +81,7 @@ export const worker: typeof zh = {
     availability: 'Take jobs',
     pausedTitle: 'New jobs are paused',
     pausedMessage: 'You get no new jobs while paused. Your quotes and orders carry on.',
-    resume: 'Resume',
+    resume: 'Resume taking jobs',
     emptyTitle: 'No jobs nearby right now',
     emptyMessage: 'New jobs appear here by themselves. A wider radius or more trades brings more.',
     emptyAction: 'Change radius or trades',
