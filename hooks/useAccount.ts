@@ -6,7 +6,7 @@ import { useToast } from '@/providers/ToastProvider';
 import { useRouteMutation, type RouteMutation } from './useRouteMutation';
 
 /** Downloads the user's data and passes it to the share sheet as a JSON file. */
-export function useExportAccount(): UseMutationResult<void, Error, void> {
+export function useExportAccount(): UseMutationResult<void, unknown, void> {
   const { api } = useConnection();
   const { sharing } = usePorts();
   const { showError } = useToast();

@@ -44,8 +44,8 @@ export function useFlagCases(): PagedQuery<FlagCase> {
 
 export function useDecideVerification(): RouteMutation<'decideVerification'> {
   const setRouteData = useSetRouteData();
-  return useRouteMutation('decideVerification', ['operator'], (worker, { params }) =>
-    setRouteData('getWorkerCase', { params }, worker),
+  return useRouteMutation('decideVerification', ['operator'], (worker) =>
+    setRouteData('getWorkerCase', { params: { userId: worker.userId } }, worker),
   );
 }
 
