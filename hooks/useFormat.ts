@@ -15,6 +15,7 @@ interface Formatters {
   formatDay: (instant: time.Instant) => string;
   formatTime: (instant: time.Instant) => string;
   formatDateTime: (instant: time.Instant) => string;
+  formatTimeOrDay: (instant: time.Instant) => string;
   formatAge: (instant: time.Instant) => string;
   formatCountdown: (deadline: time.Instant, now: Date) => string;
   formatSlotPart: (slotPart: SlotPart) => string;
@@ -36,6 +37,7 @@ export function useFormat(): Formatters {
       formatDay: (instant) => time.formatDay(instant, getServerNow(), language),
       formatTime: time.formatTime,
       formatDateTime: (instant) => time.formatDateTime(instant, getServerNow(), language),
+      formatTimeOrDay: (instant) => time.formatTimeOrDay(instant, getServerNow(), language),
       formatAge: (instant) => time.formatAge(instant, getServerNow(), language),
       formatCountdown: (deadline, now) => time.formatCountdown(deadline, now, language),
       formatSlotPart: (slotPart) => time.formatSlotPart(slotPart, language),

@@ -6,7 +6,7 @@ import { useAppConfig } from './useAppConfig';
 import { useIsOnline } from './useIsOnline';
 import { useMe, useUpdateMe } from './useMe';
 
-/** Keeps the socket, the stored user and the account's language in step while signed in. */
+/** Keeps the socket, chat outbox, stored user and account language in step while signed in. */
 export function useSessionSync(): void {
   const connection = useConnection();
   const { updateSession } = useSessionStore();
@@ -20,6 +20,8 @@ export function useSessionSync(): void {
   useEffect(() => {
     if (isOnline) return startLiveUpdates(connection);
   }, [connection, isOnline]);
+
+  useEffect(() => connection.chat.outbox.startDelivery(), [connection]);
 
   useEffect(() => updateSession({ user }), [updateSession, user]);
 

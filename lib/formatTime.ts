@@ -1,4 +1,4 @@
-import { convertToChinaTime, SLOT_TIMES } from '@jianglin/contract';
+import { convertToChinaTime, getChinaDate, SLOT_TIMES } from '@jianglin/contract';
 import type { Language, LocalizedText, OptionalTimeWindow, SlotPart } from '@jianglin/contract';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
@@ -44,6 +44,12 @@ export function formatTime(instant: Instant): string {
 
 export function formatDateTime(instant: Instant, now: Date, language: Language): string {
   return `${formatDay(instant, now, language)} ${formatTime(instant)}`;
+}
+
+/** The time for an instant of today, and the day for any other. */
+export function formatTimeOrDay(instant: Instant, now: Date, language: Language): string {
+  const isToday = getChinaDate(instant) === getChinaDate(now);
+  return isToday ? formatTime(instant) : formatDay(instant, now, language);
 }
 
 export function formatAge(instant: Instant, now: Date, language: Language): string {

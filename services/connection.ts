@@ -1,7 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createApiClient, type ApiClient } from './api/client';
 import { createIdempotencyKeys, type IdempotencyKeys } from './api/idempotencyKeys';
+import { invalidateTopics } from './api/queryTopics';
 import { createSocket, type AppSocket } from './api/socket';
+import { createChatClient, type ChatClient } from './chat/chatClient';
+import { createChatTransport } from './chat/chatTransport';
 import { probeServer } from './connectivity';
 import { createId } from './createId';
 import type { Ports, PushChannel } from './ports';
@@ -13,6 +16,7 @@ export interface Connection {
   id: string;
   api: ApiClient;
   socket: AppSocket;
+  chat: ChatClient;
   pushChannel: PushChannel | undefined;
   queryClient: QueryClient;
   persistOptions: PersistOptions;
@@ -35,12 +39,16 @@ export function createConnection(
   });
   const socket = createSocket(ports.apiUrl, token);
   const userFiles = createUserFiles(ports.files);
+  const queryClient = createQueryClient();
   return {
     id: createId(),
     api,
     socket,
+    chat: createChatClient(createChatTransport(api, socket, ports.files), userFiles, () =>
+      invalidateTopics(queryClient, ['threads']),
+    ),
     pushChannel: token ? ports.createPushChannel?.(api, socket) : undefined,
-    queryClient: createQueryClient(),
+    queryClient,
     persistOptions: createPersistOptions(userFiles),
     idempotencyKeys: createIdempotencyKeys(),
     userFiles,

@@ -13,7 +13,8 @@ import { QueryView } from './QueryView';
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 20 };
 
 interface PagedListProps<Item> {
-  query: PagedQuery<Item>;
+  /** `data` may be replaced by rows derived from the query's items. */
+  query: Omit<PagedQuery<unknown>, 'data'> & { data: Item[] | undefined };
   getKey: (item: Item) => string;
   renderItem: (item: Item, previousItem: Item | undefined) => ReactNode;
   empty: ReactNode;

@@ -10,6 +10,10 @@ interface BadgeProps {
   className?: string;
 }
 
+export function formatBadgeCount(count: number): string {
+  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+}
+
 /** An unread count. Screen readers skip it, so the parent's label states the count. */
 export function Badge({ count, className }: BadgeProps): ReactNode {
   if (count <= 0) return null;
@@ -22,7 +26,7 @@ export function Badge({ count, className }: BadgeProps): ReactNode {
       )}
     >
       <Text variant="caption" weight="semibold" color="white" maxFontSizeMultiplier={1.2}>
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/app/createApp';
+import './phoneStyles.css';
 import { browserCamera } from './camera';
 import { DrawnMapView } from './DrawnMapView';
 import { createLocalPushChannel } from './localPushChannel';

@@ -10,6 +10,7 @@ import { orders } from './orders';
 import { photos } from './photos';
 import { profile } from './profile';
 import { requests } from './requests';
+import { support } from './support';
 import { trades } from './trades';
 import { worker } from './worker';
 
@@ -26,6 +27,7 @@ export const en = {
   photos,
   profile,
   requests,
+  support,
   trades,
   worker,
 };

@@ -1,1 +1,39 @@
-export const notifications = {};
+export const notifications = {
+  unread: '{{countText}} 条未读',
+  allRead: '通知都看完了',
+  markAllRead: '全部已读',
+  manage: '管理',
+  dismiss: '删除',
+  dismissNotice: '删除：{{title}}',
+  unreadMark: '未读',
+  filterLabel: '通知类型',
+  filters: {
+    all: '全部',
+    unread: '未读',
+    newJobs: '新活儿',
+    quotes: '报价',
+    orders: '订单',
+    chat: '消息',
+    account: '账号',
+  },
+  empty: { title: '还没有通知', message: '有新报价、新活儿或订单动态，会第一时间告诉您。' },
+  emptyFilter: { title: '没有这类通知', action: '查看全部' },
+  settings: {
+    title: '通知设置',
+    hint: '关掉的类型不再弹出提醒，但仍会留在通知列表里。审核和投诉结果始终会提醒。',
+    categories: {
+      newJobs: { title: '附近新活儿', description: '符合您工种和范围的需求' },
+      quotes: { title: '报价动态', description: '新报价、未选中、需求过期' },
+      orders: { title: '订单动态', description: '开工、完工、改价和评价' },
+      chat: { title: '聊天消息', description: '对方发来的文字和照片' },
+    },
+    quietHours: {
+      title: '免打扰时段',
+      description: '只暂停新活儿提醒，订单和消息照常',
+      startHour: '开始',
+      endHour: '结束',
+      sameDay: '每天 {{start}} 至 {{end}}（北京时间）',
+      overnight: '每天 {{start}} 至次日 {{end}}（北京时间）',
+    },
+  },
+};

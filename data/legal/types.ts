@@ -1,0 +1,9 @@
+export interface LegalSection {
+  heading: string;
+  paragraphs: string[];
+}
+
+export interface LegalText {
+  summary: string;
+  sections: LegalSection[];
+}
