@@ -4,11 +4,29 @@ import { subMinutes } from 'date-fns/subMinutes';
 import type { RequestContext, UserContext } from '../core/context';
 import { ApiError } from '../core/errors';
 import { hashText } from '../core/secrets';
+import { type Operands, precompileQuery } from '../db/precompiledQuery';
 import { applyOverdueDeadlines, NEXT_ORDER_DEADLINE } from '../orders/deadlines';
 import { SESSION_LIFETIME_HOURS } from './sessions';
 
 /** `lastUsedAt` is written at most this often, so that reads stay reads. */
 const LAST_USE_PRECISION_MINUTES = 10;
+
+const sessionQuery = precompileQuery(
+  ({ db, tokenHash, usedAfter }: Operands<{ tokenHash: Buffer; usedAfter: Date }>) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select([
+        'sessions.id as sessionId',
+        'userId',
+        'roles',
+        'lastUsedAt',
+        NEXT_ORDER_DEADLINE.as('nextOrderDeadline'),
+      ])
+      .where('tokenHash', '=', tokenHash)
+      .where('lastUsedAt', '>', usedAfter)
+      .where('users.deletedAt', 'is', null),
+);
 
 /**
  * Resolves a bearer token. It also applies any order deadline that has passed for this user, so
@@ -19,20 +37,10 @@ export async function authenticateUser(
   token: string,
 ): Promise<UserContext> {
   const { db, now } = context;
-  const { lastUsedAt, nextOrderDeadline, ...identity } = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select([
-      'sessions.id as sessionId',
-      'userId',
-      'roles',
-      'lastUsedAt',
-      NEXT_ORDER_DEADLINE.as('nextOrderDeadline'),
-    ])
-    .where('tokenHash', '=', hashText(token))
-    .where('lastUsedAt', '>', subHours(now, SESSION_LIFETIME_HOURS))
-    .where('users.deletedAt', 'is', null)
-    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));
+  const { lastUsedAt, nextOrderDeadline, ...identity } = await sessionQuery.executeTakeFirstOrThrow(
+    { db, tokenHash: hashText(token), usedAfter: subHours(now, SESSION_LIFETIME_HOURS) },
+    () => new ApiError('unauthenticated'),
+  );
 
   if (lastUsedAt < subMinutes(now, LAST_USE_PRECISION_MINUTES)) {
     await db

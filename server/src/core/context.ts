@@ -1,7 +1,7 @@
 import type { Language, Role } from '@jianglin/contract';
 
 import type { Database } from '../db/database';
-import type { Operand } from '../db/precompiledQuery';
+import type { Operands } from '../db/precompiledQuery';
 import type { ServerPorts } from './ports';
 
 export interface Context {
@@ -22,13 +22,10 @@ export interface UserContext extends RequestContext {
   roles: Role[];
 }
 
-/** What a query reads of a UserContext, in a form that `precompileQuery` accepts. */
-export interface QueryContext {
-  db: Database;
-  now: Operand<Date>;
-  language: Operand<Language>;
-  userId: Operand<string>;
-}
+/** The input of a precompiled query: what it may read of a UserContext, and further `Values`. */
+export type QueryContext<Values = unknown> = Operands<
+  Pick<UserContext, 'now' | 'language' | 'userId'> & Values
+>;
 
 /** An API value before serialisation, where a Date may stand for a timestamp string. */
 export type Serializable<Value> = Value extends object

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import { LIMITS, SERVER_TIME_HEADER } from '@jianglin/contract';
@@ -9,6 +8,7 @@ import createFastify, {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
+import helmet from 'helmet';
 
 import { createNotFoundError } from '../core/errors';
 import type { ServerPorts } from '../core/ports';
@@ -66,7 +66,11 @@ export async function createHttpApp({ settings, clock }: ServerPorts): Promise<F
     },
   });
 
-  await app.register(helmet);
+  // @fastify/helmet would build this middleware again for each request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(multipart, {
     limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 4, fieldSize: 100 },
   });

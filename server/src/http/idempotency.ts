@@ -8,11 +8,12 @@ import { runUserWrite } from '../core/userWrite';
 
 /**
  * Runs a write at most once for its Idempotency-Key. The answer commits with the write, so a
- * repeat gets the first answer, and a refused write leaves the key free.
+ * repeat gets the first answer, and a refused write leaves the key free. `body` is the validated
+ * body, since the raw one can nest too deeply to stringify.
  */
 export function runIdempotentWrite<Result>(
   context: UserContext,
-  request: FastifyRequest,
+  { request, body }: { request: FastifyRequest; body: unknown },
   write: (context: UserContext) => Promise<Result>,
 ): Promise<Result> {
   const key = request.headers[IDEMPOTENCY_KEY_HEADER];
@@ -21,7 +22,7 @@ export function runIdempotentWrite<Result>(
   const keyHash = hashText(String(key));
   const requestHash = hashWithSecretKey(
     context,
-    JSON.stringify([request.method, request.url, request.body ?? {}]),
+    JSON.stringify([request.method, request.url, body ?? {}]),
   );
   return runUserWrite(context, async (transactionContext) => {
     const { db, now, userId } = transactionContext;

@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from
 import { z } from 'zod';
 
 import { authenticateUser } from '../auth/authenticate';
-import type { Context, RequestContext } from '../core/context';
+import type { Context, RequestContext, UserContext } from '../core/context';
 import { ApiError, createNotFoundError, parseInput } from '../core/errors';
 import { isSameSecret } from '../core/secrets';
 import { runIdempotentWrite } from './idempotency';
@@ -60,9 +60,7 @@ async function runHandler(
   const input = parseRequest(route, context, reply);
   // An upload opens its transaction itself, after the slow transfer has ended.
   if (route.method === 'GET' || route === ROUTES.uploadPhoto) return handler(userContext, input);
-  return runIdempotentWrite(userContext, reply.request, (writeContext) =>
-    handler(writeContext, input),
-  );
+  return runIdempotentWrite(userContext, input, (writeContext) => handler(writeContext, input));
 }
 
 export function createRouteOptions(

@@ -2,13 +2,28 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Operand } from '../db/precompiledQuery';
 
-/** The matching rule, between a row of `requests` and a row of `worker_coverage`. */
-export const IS_REQUEST_COVERED = sql<boolean>`(
-  requests.trade_id = worker_coverage.trade_id
-  and (requests.x - worker_coverage.x) * (requests.x - worker_coverage.x)
-    + (requests.y - worker_coverage.y) * (requests.y - worker_coverage.y)
-    + (requests.z - worker_coverage.z) * (requests.z - worker_coverage.z)
-    <= worker_coverage.max_chord_squared)`;
+type Vector = Record<'x' | 'y' | 'z', Operand<number>>;
+
+/** The squared chord from the base in a row of `worker_coverage` to a unit vector. */
+export function selectChordSquared({ x, y, z }: Vector): RawBuilder<number> {
+  return sql`(
+    (${x} - worker_coverage.x) * (${x} - worker_coverage.x)
+    + (${y} - worker_coverage.y) * (${y} - worker_coverage.y)
+    + (${z} - worker_coverage.z) * (${z} - worker_coverage.z))`;
+}
+
+/** The matching rule, between a request and a row of `worker_coverage`. */
+export function isCovered(request: Vector & { tradeId: Operand<string> }): RawBuilder<boolean> {
+  return sql`(${request.tradeId} = worker_coverage.trade_id
+    and ${selectChordSquared(request)} <= worker_coverage.max_chord_squared)`;
+}
+
+export const IS_REQUEST_COVERED = isCovered({
+  tradeId: sql`requests.trade_id`,
+  x: sql`requests.x`,
+  y: sql`requests.y`,
+  z: sql`requests.z`,
+});
 
 /** An array of the users never matched with `userId`: themself, and blocks in either direction. */
 export function selectExcludedUserIds(userId: Operand<string>): RawBuilder<string[]> {

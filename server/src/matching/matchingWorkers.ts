@@ -1,31 +1,56 @@
 import { type Coordinates, LIMITS } from '@jianglin/contract';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import type { Database } from '../db/database';
-import { countRows } from '../db/expressions';
-import type { Tables } from '../db/tables';
-import { IS_REQUEST_COVERED, selectExcludedUserIds } from './conditions';
-import { getBoundingMargins } from './geometry';
+import { type Operands, precompileQuery } from '../db/precompiledQuery';
+import { IS_REQUEST_COVERED, isCovered, selectExcludedUserIds } from './conditions';
+import { convertToUnitVector, getBoundingMargins } from './geometry';
 
-interface LocatedRequest extends Coordinates {
-  id: string;
+export interface MatchingRequest extends Coordinates {
+  tradeId: string;
   customerId: string;
 }
 
-export function selectMatchingWorkerIds(
+type SearchArea = Record<'x' | 'y' | 'z' | 'minLat' | 'maxLat' | 'minLng' | 'maxLng', number>;
+
+// One string parses several times faster than thousands of rows.
+const matchingWorkersQuery = precompileQuery(
+  (search: Operands<MatchingRequest & SearchArea>) => sql<{ workerIds: string | null }>`
+    select string_agg(worker_id::text, ',') as worker_ids from worker_coverage
+    where ${isCovered(search)}
+      and lat between ${search.minLat} and ${search.maxLat}
+      and lng between ${search.minLng} and ${search.maxLng}
+      and worker_id <> all(${selectExcludedUserIds(search.customerId)})`,
+);
+
+export async function findMatchingWorkerIds(
   db: Database,
-  { id, customerId, lat, lng }: LocatedRequest,
-): SelectQueryBuilder<Tables, 'requests' | 'workerCoverage', { workerId: string }> {
+  request: MatchingRequest,
+): Promise<string[]> {
+  const { lat, lng } = request;
   const { latMargin, lngMargin } = getBoundingMargins(lat, LIMITS.radiusKm.max);
-  return db
-    .selectFrom('requests')
-    .innerJoin('workerCoverage', (join) => join.on(IS_REQUEST_COVERED))
-    .select('workerId')
-    .where('requests.id', '=', id)
-    .where((builder) => builder.between('workerCoverage.lat', lat - latMargin, lat + latMargin))
-    .where((builder) => builder.between('workerCoverage.lng', lng - lngMargin, lng + lngMargin))
-    .where('workerId', '<>', sql<string>`all(${selectExcludedUserIds(customerId)})`);
+  const { workerIds } = await matchingWorkersQuery.executeTakeFirstOrThrow({
+    db,
+    ...request,
+    ...convertToUnitVector(request),
+    minLat: lat - latMargin,
+    maxLat: lat + latMargin,
+    minLng: lng - lngMargin,
+    maxLng: lng + lngMargin,
+  });
+  return workerIds?.split(',') ?? [];
 }
+
+const matchQuery = precompileQuery(
+  ({ db, workerId, requestId }: Operands<{ workerId: string; requestId: string }>) =>
+    db
+      .selectFrom('requests')
+      .innerJoin('workerCoverage', (join) => join.on(IS_REQUEST_COVERED))
+      .select('workerId')
+      .where('requests.id', '=', requestId)
+      .where('workerId', '=', workerId)
+      .where('customerId', '<>', sql<string>`all(${selectExcludedUserIds(workerId)})`),
+);
 
 /** Applies the matching rule whatever the request's status. */
 export async function isWorkerMatched(
@@ -33,11 +58,5 @@ export async function isWorkerMatched(
   workerId: string,
   requestId: string,
 ): Promise<boolean> {
-  const matches = db
-    .selectFrom('requests')
-    .innerJoin('workerCoverage', (join) => join.on(IS_REQUEST_COVERED))
-    .where('requests.id', '=', requestId)
-    .where('workerId', '=', workerId)
-    .where('customerId', '<>', sql<string>`all(${selectExcludedUserIds(workerId)})`);
-  return (await countRows(db, matches)) > 0;
+  return (await matchQuery.execute({ db, workerId, requestId })).length > 0;
 }

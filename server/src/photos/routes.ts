@@ -9,7 +9,7 @@ export const photoRoutes = {
     await assertWithinUploadLimit(context);
     const { purpose, content } = await readUploadForm(request, context.language);
     const uploadId = await storePhoto(context, purpose, content);
-    return runIdempotentWrite(context, request, (writeContext) =>
+    return runIdempotentWrite(context, { request, body: { purpose } }, (writeContext) =>
       confirmUpload(writeContext, uploadId),
     );
   },

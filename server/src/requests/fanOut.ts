@@ -3,18 +3,15 @@ import { v7 as createId } from 'uuid';
 
 import { type Context, runInTransaction } from '../core/context';
 import { matchAnyId } from '../db/expressions';
-import { selectMatchingWorkerIds } from '../matching/matchingWorkers';
+import { findMatchingWorkerIds } from '../matching/matchingWorkers';
 import { notifyUsers } from '../notifications/notify';
 import { publishDataChange, publishEvents } from '../realtime/events';
+import { excludeFailedRows, processRow } from '../scheduler/failedRows';
 import { getRequestPoint } from './location';
 import { isRequestOpen, lockRequest, type RequestRow } from './locking';
 
-async function findMatchingWorkerIds({ db }: Context, request: RequestRow): Promise<string[]> {
-  const workers = await selectMatchingWorkerIds(db, {
-    ...request,
-    ...getRequestPoint(request),
-  }).execute();
-  return workers.map((worker) => worker.workerId);
+function findRecipientIds({ db }: Context, request: RequestRow): Promise<string[]> {
+  return findMatchingWorkerIds(db, { ...request, ...getRequestPoint(request) });
 }
 
 /** Refreshes the open feeds of the workers who were told of the request. */
@@ -50,7 +47,7 @@ export async function notifyEarlierQuoters(
     .where('requestId', '=', sourceRequestId)
     .where('customerId', '=', request.customerId)
     .where('responses.status', '=', 'declined')
-    .where('workerId', '=', matchAnyId(await findMatchingWorkerIds(context, request)))
+    .where('workerId', '=', matchAnyId(await findRecipientIds(context, request)))
     .execute();
   const quoterIds = quoters.map((quoter) => quoter.workerId);
   await notifyUsers(context, quoterIds, {
@@ -64,7 +61,7 @@ async function notifyMatchingWorkers(context: Context, request: RequestRow): Pro
   const wasEdited = request.notifiedWorkerCount !== null;
   if (wasEdited) await refreshNotifiedFeeds(context, request.id);
 
-  const workerIds = await findMatchingWorkerIds(context, request);
+  const workerIds = await findRecipientIds(context, request);
   await notifyUsers(context, workerIds, {
     type: 'new_job',
     requestId: request.id,
@@ -78,12 +75,16 @@ async function notifyMatchingWorkers(context: Context, request: RequestRow): Pro
   await publishDataChange(context, [request.customerId], ['requests']);
 }
 
-export function fanOutNextRequest(schedulerContext: Context): Promise<boolean> {
+export function fanOutNextRequest(
+  schedulerContext: Context,
+  failedRowIds: string[],
+): Promise<boolean> {
   return runInTransaction(schedulerContext, async (context) => {
     const { db } = context;
     const nextEntryId = db
       .selectFrom('fanOutQueue')
       .select('id')
+      .where(excludeFailedRows(failedRowIds))
       .orderBy('id')
       .limit(1)
       .forUpdate()
@@ -91,11 +92,13 @@ export function fanOutNextRequest(schedulerContext: Context): Promise<boolean> {
     const entry = await db
       .deleteFrom('fanOutQueue')
       .where('id', '=', nextEntryId)
-      .returning('requestId')
+      .returning(['id', 'requestId'])
       .executeTakeFirst();
     if (!entry) return false;
-    const request = await lockRequest(context, entry.requestId);
-    if (isRequestOpen(context, request)) await notifyMatchingWorkers(context, request);
+    await processRow(entry.id, async () => {
+      const request = await lockRequest(context, entry.requestId);
+      if (isRequestOpen(context, request)) await notifyMatchingWorkers(context, request);
+    });
     return true;
   });
 }

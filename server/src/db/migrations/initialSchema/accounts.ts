@@ -15,6 +15,7 @@ create table users (
 );
 -- Partial, so that erasing a phone number takes no lock that conflicts with foreign keys.
 create unique index users_phone on users (phone) where phone is not null;
+create index users_operators on users (id) where 'operator' = any(roles);
 
 create table sessions (
   id uuid primary key,

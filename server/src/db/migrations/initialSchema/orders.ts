@@ -104,6 +104,7 @@ create table flags (
   created_at timestamptz not null
 );
 create index flags_reporter on flags (reporter_id, created_at);
+create index flags_author on flags (author_id);
 create index flags_queue on flags (created_at, id) where status = 'open';
 create unique index flags_one_open on flags (reporter_id, subject_type, subject_id)
   where status = 'open';
