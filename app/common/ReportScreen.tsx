@@ -1,17 +1,15 @@
 import { reportInputSchema, type ReportInput } from '@jianglin/contract';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppScreen } from '@/components/common/AppScreen';
 import { HotlineButton } from '@/components/common/HotlineButton';
-import { FormPhotoField } from '@/components/forms/FormPhotoField';
-import { FormReasonField } from '@/components/forms/FormReasonField';
-import { OrderSummaryCard } from '@/components/orders/OrderSummaryCard';
 import { OwnReportCard } from '@/components/orders/OwnReportCard';
 import { PartyOrderScreen } from '@/components/orders/PartyOrderScreen';
+import { ReportFields } from '@/components/orders/ReportFields';
 import { Banner } from '@/components/ui/Banner';
-import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useContractForm } from '@/hooks/useContractForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -25,6 +23,7 @@ function ReportForm({ order }: { order: PartyOrder }): ReactNode {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const navigation = useAppNavigation();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const report = useReportOrder(order);
   const form = useContractForm(reportInputSchema, { reason: '', photoUrls: [] });
   const { isDirty, isSubmitting } = form.formState;
@@ -52,6 +51,7 @@ function ReportForm({ order }: { order: PartyOrder }): ReactNode {
   return (
     <AppScreen
       title={t('orders.report.title')}
+      scrollRef={scrollRef}
       footer={
         <ActionButton
           label={t('orders.report.submit')}
@@ -60,24 +60,12 @@ function ReportForm({ order }: { order: PartyOrder }): ReactNode {
         />
       }
     >
-      <View className="gap-3">
-        <OrderSummaryCard order={order} />
-        {order.autoCompleteAt !== null && order.viewerRole === 'customer' && (
-          <Banner tone="info" message={t('orders.report.autoCompleteNotice')} />
-        )}
-        <Text color="slate">{t('orders.report.intro')}</Text>
-        <FormReasonField
-          control={form.control}
-          name="reason"
-          presets={t(`orders.report.reasons.${order.viewerRole}`, { returnObjects: true })}
+      <FormProvider {...form}>
+        <ReportFields
+          order={order}
+          onInvalidSection={(offsetY) => scrollRef.current?.scrollTo({ y: offsetY })}
         />
-      </View>
-      <FormPhotoField
-        control={form.control}
-        name="photoUrls"
-        label={t('orders.report.photos')}
-        purpose="order"
-      />
+      </FormProvider>
     </AppScreen>
   );
 }

@@ -9,8 +9,7 @@ import { View } from 'react-native';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
-
-const BREAKDOWN_FIELDS = ['labourCny', 'materialsCny', 'callOutCny'] as const;
+import { BREAKDOWN_FIELDS } from '@/hooks/useQuoteForm';
 
 interface QuoteTermsProps {
   response: JobResponse;

@@ -19,7 +19,7 @@ export function OpenRequestActions({ request }: { request: RequestDetail }): Rea
     const isConfirmed = await requestConfirmation({
       title: t('requests.cancel.title'),
       message: t('requests.cancel.message'),
-      confirmLabel: t('requests.cancel.action'),
+      confirmLabel: t('requests.cancel.confirm'),
       cancelLabel: t('requests.cancel.keep'),
       isDestructive: true,
     });

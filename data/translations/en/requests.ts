@@ -65,6 +65,7 @@ export const requests: typeof zh = {
     action: 'Cancel request',
     title: 'Cancel this request?',
     message: 'Workers can no longer quote, and any quotes are closed.',
+    confirm: 'Cancel it',
     keep: 'Keep it',
   },
   republish: {

@@ -51,6 +51,7 @@ export const requests = {
     action: '取消需求',
     title: '取消这个需求？',
     message: '师傅将不能再报价，已有的报价会失效。',
+    confirm: '确定取消',
     keep: '先不取消',
   },
   republish: {
