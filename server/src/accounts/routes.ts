@@ -1,4 +1,6 @@
 import type { RouteHandlers } from '../http/routeHandlers';
+import { withdrawResponsesUnlessVerified } from '../jobs/responses';
+import { saveWorkerProfile } from '../workers/profile';
 import { exportAccount } from './dataExport';
 import { deleteAccount } from './deletion';
 import { getUser, grantRole, updateUser } from './users';
@@ -10,6 +12,11 @@ export const accountRoutes = {
   addRole: async (context, { body }) => {
     await grantRole(context, context.userId, body.role);
     return getUser(context, context.userId);
+  },
+  saveWorkerProfile: async (context, { body }) => {
+    const profile = await saveWorkerProfile(context, body);
+    await withdrawResponsesUnlessVerified(context, profile);
+    return profile;
   },
   exportAccount: (context) => exportAccount(context),
 } satisfies Partial<RouteHandlers>;

@@ -121,7 +121,12 @@ export function selectQuotedRequestIds(
     .where('status', '=', 'active');
 }
 
-export async function withdrawAllResponses(context: Context, workerId: string): Promise<void> {
-  const requests = await lockRequests(context, selectQuotedRequestIds(context.db, workerId));
-  await withdrawActiveResponses(context, [workerId], requests);
+/** Follows every change of `verification`, so that only a verified worker can be chosen. */
+export async function withdrawResponsesUnlessVerified(
+  context: Context,
+  { userId, verification }: Pick<Row<'workerProfiles'>, 'userId' | 'verification'>,
+): Promise<void> {
+  if (verification === 'verified') return;
+  const requests = await lockRequests(context, selectQuotedRequestIds(context.db, userId));
+  await withdrawActiveResponses(context, [userId], requests);
 }

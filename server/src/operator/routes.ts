@@ -1,5 +1,5 @@
 import type { RouteHandlers } from '../http/routeHandlers';
-import { withdrawAllResponses } from '../jobs/responses';
+import { withdrawResponsesUnlessVerified } from '../jobs/responses';
 import { decideVerification } from '../workers/verification';
 import { listDisputes, listReportCases, lookUpOrders } from './orderCases';
 import { getQueueCounts } from './queueCounts';
@@ -8,7 +8,7 @@ export const operatorRoutes = {
   getQueueCounts: (context) => getQueueCounts(context),
   decideVerification: async (context, { params, body }) => {
     const worker = await decideVerification(context, params.userId, body);
-    if (worker.verification !== 'verified') await withdrawAllResponses(context, params.userId);
+    await withdrawResponsesUnlessVerified(context, worker);
     return worker;
   },
   listDisputes: (context, { query }) => listDisputes(context, query),

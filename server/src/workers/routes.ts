@@ -6,12 +6,11 @@ import {
   listCertificateCases,
   listCertificates,
 } from './certificates';
-import { saveWorkerProfile, setAvailability } from './profile';
+import { setAvailability } from './profile';
 import { getWorkerCase, listWorkerCases } from './verification';
 import { getWorkerDetail } from './workerViews';
 
 export const workerRoutes = {
-  saveWorkerProfile: (context, { body }) => saveWorkerProfile(context, body),
   setAvailability: (context, { body }) => setAvailability(context, body.isPaused),
   getWorker: (context, { params }) => getWorkerDetail(context, params.userId),
   listCertificates: (context, { query }) => listCertificates(context, query),
