@@ -10,6 +10,7 @@ import { publishOperatorQueueChange } from '../realtime/events';
 import { closeRequest } from '../requests/closing';
 import { isRequestOpen, lockRequests } from '../requests/locking';
 import { lockWorkerProfile, syncCoverage } from '../workers/coverage';
+import { eraseCopies } from './copyErasure';
 import { getUser } from './users';
 
 async function leaveMarketplace(context: UserContext): Promise<void> {
@@ -94,9 +95,9 @@ export async function deleteAccount(context: UserContext): Promise<Serializable<
   await eraseCustomerData(context);
   await eraseWorkerData(context);
   await erasePhotosAndMessages(context);
+  await eraseCopies(context);
   await revokeAllSessions(context, userId);
   await db.deleteFrom('notifications').where('userId', '=', userId).execute();
-  await db.deleteFrom('idempotencyKeys').where('userId', '=', userId).execute();
   await db.deleteFrom('blocks').where('blockerId', '=', userId).execute();
   await db
     .updateTable('users')
