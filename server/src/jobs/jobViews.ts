@@ -8,6 +8,7 @@ import type { Tables } from '../db/tables';
 import { roundDistanceKm, snapToPrivacyGrid } from '../matching/geometry';
 import { isWorkerMatched } from '../matching/matchingWorkers';
 import {
+  applyRequestExpiry,
   isOpenAt,
   RESPONSE_COUNT,
   selectListTab,
@@ -75,6 +76,7 @@ function convertToJobDetail({
   const gridPoint = snapToPrivacyGrid(getRequestPoint({ district: job.district, lat, lng }));
   return {
     ...job,
+    response: job.response && applyRequestExpiry(job.response, job.status),
     distanceKm: roundDistanceKm(getDistanceKm({ lat: baseLat, lng: baseLng }, gridPoint)),
   };
 }

@@ -3,6 +3,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 
 import { type Context, isOperator, runInTransaction, type UserContext } from '../core/context';
 import type { Tables } from '../db/tables';
+import { excludeFailedRows, processRow } from '../scheduler/failedRows';
 import { isOrderOfUser, type OrderRow } from './access';
 import { notifyOtherParties } from './orderNotifications';
 import { applyTransition } from './transitions';
@@ -32,10 +33,16 @@ async function applyDeadline(context: Context, order: OrderRow): Promise<void> {
   });
 }
 
-export function applyNextOrderDeadline(schedulerContext: Context): Promise<boolean> {
+export function applyNextOrderDeadline(
+  schedulerContext: Context,
+  failedRowIds: string[],
+): Promise<boolean> {
   return runInTransaction(schedulerContext, async (context) => {
-    const order = await selectNextDueOrder(context, 'deadlineAt').skipLocked().executeTakeFirst();
-    if (order) await applyDeadline(context, order);
+    const order = await selectNextDueOrder(context, 'deadlineAt')
+      .where(excludeFailedRows(failedRowIds))
+      .skipLocked()
+      .executeTakeFirst();
+    if (order) await processRow(order.id, () => applyDeadline(context, order));
     return order !== undefined;
   });
 }
@@ -57,16 +64,24 @@ export async function applyOverdueDeadlines(userContext: UserContext): Promise<v
   }
 }
 
-export function sendNextOrderReminder(schedulerContext: Context): Promise<boolean> {
+export function sendNextOrderReminder(
+  schedulerContext: Context,
+  failedRowIds: string[],
+): Promise<boolean> {
   return runInTransaction(schedulerContext, async (context) => {
-    const order = await selectNextDueOrder(context, 'reminderAt').skipLocked().executeTakeFirst();
+    const order = await selectNextDueOrder(context, 'reminderAt')
+      .where(excludeFailedRows(failedRowIds))
+      .skipLocked()
+      .executeTakeFirst();
     if (!order) return false;
-    await context.db
-      .updateTable('orders')
-      .set({ reminderAt: null })
-      .where('id', '=', order.id)
-      .execute();
-    await notifyOtherParties(context, order, 'worker', 'auto_complete_reminder');
+    await processRow(order.id, async () => {
+      await context.db
+        .updateTable('orders')
+        .set({ reminderAt: null })
+        .where('id', '=', order.id)
+        .execute();
+      await notifyOtherParties(context, order, 'worker', 'auto_complete_reminder');
+    });
     return true;
   });
 }

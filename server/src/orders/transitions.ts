@@ -69,14 +69,16 @@ export async function applyTransition(
 ): Promise<void> {
   const { db, now } = context;
   const status = transition.to;
+  // A deadline takes effect when it passes, however late it is applied.
+  const changedAt = details.actor === 'system' ? (order.deadlineAt ?? now) : now;
   await db
     .updateTable('orders')
-    .set({ status, statusChangedAt: now, ...getDeadlines(status, now) })
+    .set({ status, statusChangedAt: changedAt, ...getDeadlines(status, changedAt) })
     .where('id', '=', order.id)
     .execute();
   await db
     .insertInto('orderEvents')
-    .values({ orderId: order.id, status, ...details, createdAt: now })
+    .values({ orderId: order.id, status, ...details, createdAt: changedAt })
     .execute();
   if (!isWorkOutstanding(status)) await lapseOpenChange(context, order.id);
   if (status === 'completed') await countCompletedJob(context, order);

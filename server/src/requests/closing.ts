@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import { type Context, runInTransaction, type UserContext } from '../core/context';
 import { notifyUsers } from '../notifications/notify';
+import { excludeFailedRows, processRow } from '../scheduler/failedRows';
 import { refreshNotifiedFeeds } from './fanOut';
 import { assertRequestIsOpen, lockOwnRequest, type RequestRow } from './locking';
 
@@ -44,24 +45,30 @@ export async function cancelRequest(context: UserContext, requestId: string): Pr
   await closeRequest(context, request, 'cancelled');
 }
 
-export function expireNextRequest(schedulerContext: Context): Promise<boolean> {
+export function expireNextRequest(
+  schedulerContext: Context,
+  failedRowIds: string[],
+): Promise<boolean> {
   return runInTransaction(schedulerContext, async (context) => {
     const request = await context.db
       .selectFrom('requests')
       .selectAll()
       .where('status', '=', sql.lit('open'))
       .where('expiresAt', '<=', context.now)
+      .where(excludeFailedRows(failedRowIds))
       .orderBy('expiresAt')
       .limit(1)
       .forNoKeyUpdate()
       .skipLocked()
       .executeTakeFirst();
     if (!request) return false;
-    await closeRequest(context, request, 'expired');
-    await notifyUsers(context, [request.customerId], {
-      type: 'request_expired',
-      requestId: request.id,
-      tradeId: request.tradeId,
+    await processRow(request.id, async () => {
+      await closeRequest(context, request, 'expired');
+      await notifyUsers(context, [request.customerId], {
+        type: 'request_expired',
+        requestId: request.id,
+        tradeId: request.tradeId,
+      });
     });
     return true;
   });

@@ -1,5 +1,6 @@
 import {
   ACTIVE_ORDER_STATUSES,
+  type JobResponse,
   type ListTab,
   type OrderParty,
   type OrderSummary,
@@ -42,6 +43,15 @@ export function selectPublicRequestColumns(
     case when requests.status = 'open' and not ${isOpenAt(now)}
       then 'expired' else requests.status end`;
   return [...PUBLIC_COLUMNS, status.as('status')];
+}
+
+/** Expiry declines a request's active responses, whether or not the scheduler has stored that. */
+export function applyRequestExpiry<Response extends Pick<JobResponse, 'status'>>(
+  response: Response,
+  requestStatus: RequestStatus,
+): Response {
+  const hasLapsed = requestStatus === 'expired' && response.status === 'active';
+  return hasLapsed ? { ...response, status: 'declined' } : response;
 }
 
 /** Needs `orders` left-joined to the query. */

@@ -8,6 +8,7 @@ import { fetchPage, getCreationKey } from '../db/pagination';
 import type { Tables } from '../db/tables';
 import { selectWorkerSummary } from '../workers/workerViews';
 import {
+  applyRequestExpiry,
   isOpenAt,
   RESPONSE_COUNT,
   selectListTab,
@@ -43,7 +44,7 @@ export function listRequests(
   });
 }
 
-export function getRequestDetail(
+export async function getRequestDetail(
   context: UserContext,
   requestId: string,
 ): Promise<Serializable<RequestDetail>> {
@@ -58,8 +59,12 @@ export function getRequestDetail(
     .orderBy('id');
   const isEditable = sql<boolean>`
     ${isOpenAt(context.now)} and not exists (select from responses where request_id = ${requestId})`;
-  return selectOwnRequests(context)
+  const request = await selectOwnRequests(context)
     .select([isEditable.as('isEditable'), jsonArrayFrom(responses).as('responses')])
     .where('requests.id', '=', requestId)
     .executeTakeFirstOrThrow(createNotFoundError);
+  return {
+    ...request,
+    responses: request.responses.map((response) => applyRequestExpiry(response, request.status)),
+  };
 }

@@ -7,6 +7,7 @@ import type { Context, UserContext } from '../core/context';
 import { ApiError } from '../core/errors';
 import { decryptBytes, encryptBytes } from '../core/secrets';
 import { countRows } from '../db/expressions';
+import { excludeFailedRows, processRow } from '../scheduler/failedRows';
 import { getUnattachedExpiry } from './attachments';
 import { encodePhoto } from './imageEncoding';
 
@@ -81,11 +82,15 @@ export async function loadPhoto(
   return isIdentityDocument(upload.purpose) ? decryptBytes(context, content) : content;
 }
 
-export async function deleteExpiredUploads({ db, now, ports }: Context): Promise<boolean> {
+export async function deleteExpiredUploads(
+  { db, now, ports }: Context,
+  failedRowIds: string[],
+): Promise<boolean> {
   const expiredIds = db
     .selectFrom('uploads')
     .select('id')
     .where('expiresAt', '<=', now)
+    .where(excludeFailedRows(failedRowIds))
     .orderBy('expiresAt')
     .limit(DELETE_BATCH_SIZE)
     .forNoKeyUpdate()
@@ -98,10 +103,12 @@ export async function deleteExpiredUploads({ db, now, ports }: Context): Promise
     .returning('id')
     .execute();
   for (const { id } of uploads) {
-    await Promise.all(
-      PHOTO_SIZES.map((size) => ports.photoStore.deleteObject(getObjectKey(id, size))),
-    );
-    await db.deleteFrom('uploads').where('id', '=', id).execute();
+    await processRow(id, async () => {
+      await Promise.all(
+        PHOTO_SIZES.map((size) => ports.photoStore.deleteObject(getObjectKey(id, size))),
+      );
+      await db.deleteFrom('uploads').where('id', '=', id).execute();
+    });
   }
   return uploads.length > 0;
 }
