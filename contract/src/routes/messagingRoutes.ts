@@ -3,6 +3,7 @@ import {
   badgesSchema,
   deviceSchema,
   notificationIdsSchema,
+  notificationQuerySchema,
   notificationSchema,
 } from '../schemas/notifications';
 import { createPageSchema, pageQuerySchema } from '../schemas/page';
@@ -37,7 +38,7 @@ export const MESSAGING_ROUTES = {
     path: '/notifications',
     summary: 'List the inbox, newest first',
     access: 'user',
-    query: pageQuerySchema,
+    query: notificationQuerySchema,
     response: createPageSchema(notificationSchema),
   },
   markNotificationsRead: {

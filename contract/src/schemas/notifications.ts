@@ -4,6 +4,7 @@ import { idField, timestampField } from '../fields/common';
 import { createIntegerField } from '../fields/numeric';
 import { VALIDATION_MESSAGES } from '../messages/validationMessages';
 import { NOTIFICATION_TYPES, type NotificationType } from '../notificationTypes';
+import { pageQuerySchema } from './page';
 
 const hourField = createIntegerField({ min: 0, max: 23 });
 
@@ -35,6 +36,13 @@ export const notificationSchema = z.object({
   createdAt: timestampField,
 });
 export type InboxNotification = z.output<typeof notificationSchema>;
+
+/** `unread`, or a notification category. */
+const filterField = z.enum(['unread', 'newJobs', 'quotes', 'orders', 'chat', 'account']);
+export type NotificationFilter = z.output<typeof filterField>;
+
+export const notificationQuerySchema = pageQuerySchema.extend({ filter: filterField.optional() });
+export type NotificationQuery = z.output<typeof notificationQuerySchema>;
 
 /** What a push carries: enough to show a notice and open its screen. */
 export type PushMessage = Pick<

@@ -17,6 +17,7 @@ import type { Database, Row } from '../db/database';
 import { countRows } from '../db/expressions';
 import { createPage, decodeCursor, PAGE_FETCH_COUNT } from '../db/pagination';
 import { selectExcludedUserIds } from '../matching/conditions';
+import { deleteChatNotification } from '../notifications/inbox';
 import { getParty, lockOrder, type OrderRow } from '../orders/access';
 import { notifyOtherParties } from '../orders/orderNotifications';
 import { publishEvents } from '../realtime/events';
@@ -90,6 +91,11 @@ export async function sendMessage(
     .where('orderId', '=', orderId)
     .execute();
   await publishEvents(context, { type: 'messageStored', orderId, sequence });
+  await deleteChatNotification(context, {
+    userId: thread.counterpartId,
+    orderId,
+    createdAt: thread.updatedAt,
+  });
   await notifyOtherParties(context, order, party, 'chat_message');
   return convertToChatMessage(message);
 }

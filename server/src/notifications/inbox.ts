@@ -1,5 +1,12 @@
-import type { Badges, InboxNotification, Page, PageQuery } from '@jianglin/contract';
-import { sql } from 'kysely';
+import {
+  type Badges,
+  type InboxNotification,
+  NOTIFICATION_TYPES,
+  type NotificationFilter,
+  type NotificationQuery,
+  type Page,
+} from '@jianglin/contract';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Serializable, UserContext } from '../core/context';
 import { matchAnyId } from '../db/expressions';
@@ -8,16 +15,24 @@ import { fetchPage, getCreationKey } from '../db/pagination';
 /** A badge shows "99+" beyond this, so counting stops here. */
 const MAX_BADGE_COUNT = 100;
 
+function matchFilter(filter: NotificationFilter): RawBuilder<boolean> {
+  if (filter === 'unread') return sql`read_at is null`;
+  const types = Object.entries(NOTIFICATION_TYPES)
+    .filter(([, { category }]) => category === filter)
+    .map(([type]) => type);
+  return sql`type = any(${types})`;
+}
+
 export function listNotifications(
   { db, userId }: UserContext,
-  { cursor }: PageQuery,
+  { cursor, filter }: NotificationQuery,
 ): Promise<Page<Serializable<InboxNotification>>> {
   const query = db
     .selectFrom('notifications')
     .select(['id', 'type', 'requestId', 'orderId', 'tradeId', 'isSilent', 'readAt', 'createdAt'])
     .where('userId', '=', userId)
     .where('isDismissed', '=', false);
-  return fetchPage(query, cursor, {
+  return fetchPage(filter ? query.where(matchFilter(filter)) : query, cursor, {
     columns: ['createdAt', 'id'],
     direction: 'desc',
     getKey: getCreationKey,
@@ -48,6 +63,20 @@ export async function markChatNotificationsRead(
     .where('orderId', '=', orderId)
     .where('type', '=', 'chat_message')
     .where('readAt', 'is', null)
+    .execute();
+}
+
+/**
+ * Deletes the notification of a thread's previous message, so that a run of messages from one
+ * sender takes one row of the inbox.
+ */
+export async function deleteChatNotification(
+  { db }: UserContext,
+  notification: { userId: string; orderId: string; createdAt: Date },
+): Promise<void> {
+  await db
+    .deleteFrom('notifications')
+    .where((builder) => builder.and({ ...notification, type: 'chat_message' }))
     .execute();
 }
 
