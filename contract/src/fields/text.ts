@@ -18,9 +18,13 @@ const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 /** Covers the longest emoji sequence, and bounds text made of stacked combining marks. */
 const MAX_CODE_UNITS_PER_CHARACTER = 16;
 
+function getVisibleText(text: string): string {
+  return text.replace(INVISIBLE_MARKS, '').trim();
+}
+
 /** Counts characters as a reader does: grapheme clusters, after trimming. */
 export function countCharacters(text: string): number {
-  return countGraphemes(text.replace(INVISIBLE_MARKS, '').trim());
+  return countGraphemes(getVisibleText(text));
 }
 
 /** Free text is trimmed and otherwise kept as typed. */
@@ -51,5 +55,5 @@ export function createOptionalTextField({
 > {
   return createTextField({ min: 0, max })
     .nullish()
-    .transform((text) => text || null);
+    .transform((text) => (text && getVisibleText(text) ? text : null));
 }

@@ -6,7 +6,13 @@ import { findOrCreateUser, grantRole } from './users';
 
 /** Creates the account when the E.164 `phone` has none. No route grants this role. */
 export async function grantOperatorRole(db: Database, phone: string): Promise<void> {
-  const userId = await findOrCreateUser({ db, now: new Date(), language: 'zh' }, phone);
+  const user = await db
+    .selectFrom('users')
+    .select('language')
+    .where('phone', '=', phone)
+    .executeTakeFirst();
+  const language = user?.language ?? 'zh';
+  const userId = await findOrCreateUser({ db, now: new Date(), language }, phone);
   await grantRole({ db }, userId, 'operator');
 }
 

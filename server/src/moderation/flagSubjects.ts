@@ -27,6 +27,11 @@ async function hasReceivedResponse(
   return (await countRows(db, response)) > 0;
 }
 
+async function hasReply({ db }: UserContext, reviewId: string): Promise<boolean> {
+  const review = db.selectFrom('reviews').where('id', '=', reviewId).where('reply', 'is not', null);
+  return (await countRows(db, review)) > 0;
+}
+
 const SUBJECT_SOURCES: Record<FlagSubjectType, SubjectSource> = {
   request: {
     table: 'requests',
@@ -46,7 +51,7 @@ const SUBJECT_SOURCES: Record<FlagSubjectType, SubjectSource> = {
     authorColumn: 'authorId',
     canView: () => true,
   },
-  reply: { table: 'reviews', textColumn: 'reply', authorColumn: 'workerId', canView: () => true },
+  reply: { table: 'reviews', textColumn: 'reply', authorColumn: 'workerId', canView: hasReply },
 };
 
 /** Returns another person's text, provided that the user can see it. */
