@@ -18,10 +18,10 @@ import {
 import { renderApp } from '@/test/fakes/renderApp';
 import { decideWithReason, finishPhotoLoad, pressButton } from './operatorActions';
 
-const ORDER_DECISIONS = ['Cancel order', 'Complete order', 'Resolve report'];
+const ORDER_DECISIONS = ['Cancel order', 'Complete', 'Resolve report'];
 
 test.each<[string, Partial<Order>, string[]]>([
-  ['a disputed order', { status: 'disputed' }, ['Cancel order', 'Complete order']],
+  ['a disputed order', { status: 'disputed' }, ['Cancel order', 'Complete']],
   ['a reported active order', { status: 'in_progress', reports: [buildReport()] }, ORDER_DECISIONS],
   [
     'a reported closed order',
@@ -56,7 +56,7 @@ test('of two open reports, the one opened from the queue is resolved', async () 
       resolveReport: report,
     },
   });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Reports' }));
+  await userEvent.press(await screen.findByRole('tab', { name: /Reports/ }));
   await pressButton(/Nobody was in/);
 
   await decideWithReason('Resolve report', 'Settled with both parties');

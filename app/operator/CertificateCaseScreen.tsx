@@ -1,4 +1,4 @@
-import type { CertificateDecision } from '@jianglin/contract';
+import type { CertificateCase, CertificateDecision } from '@jianglin/contract';
 import Award from 'lucide-react-native/icons/award';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
@@ -27,14 +27,16 @@ export function CertificateCaseScreen({ route }: ScreenProps<'CertificateCase'>)
     return decideCertificate.mutateAsync({ params: { id: certificateId }, body });
   }
 
-  function listDecisions(): Decision[] {
+  function listDecisions({ realName: workerName }: CertificateCase): Decision[] {
     return [
       {
         name: 'rejectCertificate',
+        workerName,
         sendDecision: (reason) => sendDecision({ status: 'rejected', reason }),
       },
       {
         name: 'approve',
+        workerName,
         isDisabled: !isPhotoLoaded,
         sendDecision: () => sendDecision({ status: 'verified', reason: null }),
       },

@@ -35,7 +35,7 @@ export function OperatorQueueScreen(): ReactNode {
   const tabs = QUEUE_NAMES.map((value) => ({
     value,
     label: t(`operator.queue.tabs.${value}`),
-    count: queueCounts?.[value],
+    count: queueCounts?.[value] ?? null,
   }));
   return (
     <AppScreen

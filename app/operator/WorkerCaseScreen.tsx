@@ -45,6 +45,7 @@ export function WorkerCaseScreen({ route }: ScreenProps<'WorkerCase'>): ReactNod
       const name = getDecisionName(worker.verification, verification);
       return {
         name,
+        workerName: worker.realName,
         isDisabled: hasResubmitted || (name === 'approve' && !isPhotoLoaded),
         sendDecision: (reason) =>
           decideVerification.mutateAsync({

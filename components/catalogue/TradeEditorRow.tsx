@@ -26,10 +26,10 @@ export function TradeEditorRow({ trade, onRename }: TradeEditorRowProps): ReactN
   const requestConfirmation = useConfirmation();
   const updateTrade = useUpdateTrade();
   const name = formatName(trade);
-  const descriptionParts = [
+  const descriptionLines = [
+    name === trade.name ? trade.nameEn : trade.name,
     !trade.active && t('operator.catalogue.inactive'),
     trade.isCatchAll && t('operator.catalogue.catchAll'),
-    name === trade.name ? trade.nameEn : trade.name,
   ];
 
   function confirmDeactivation(): Promise<boolean> {
@@ -53,7 +53,7 @@ export function TradeEditorRow({ trade, onRename }: TradeEditorRowProps): ReactN
     <View className="flex-row items-center gap-1 border-t border-border py-2">
       <RowText
         title={name}
-        description={descriptionParts.filter(Boolean).join(' · ')}
+        description={descriptionLines.filter(Boolean).join('\n')}
         color={trade.active ? 'ink' : 'muted'}
       />
       <IconButton

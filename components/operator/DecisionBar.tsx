@@ -28,6 +28,8 @@ export interface Decision {
   sendDecision: (reason: string) => Promise<unknown>;
   /** Quoted in the sheet when the case has several things that the decision could apply to. */
   subject?: string;
+  /** Named in the success message, which shows over the next worker's case. */
+  workerName?: string;
   isDisabled?: boolean;
 }
 
@@ -48,8 +50,11 @@ export function DecisionBar({ flow, decisions, notice, isQueued }: DecisionBarPr
   const [sheetDecision, setSheetDecision] = useState<Decision>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function submitDecision({ name, sendDecision }: Decision, reason: string): Promise<void> {
-    const successMessage = t(`operator.decisions.${name}.done`);
+  function submitDecision(
+    { name, workerName, sendDecision }: Decision,
+    reason: string,
+  ): Promise<void> {
+    const successMessage = t(`operator.decisions.${name}.done`, { workerName });
     return flow.submitDecision({ sendDecision: () => sendDecision(reason), successMessage });
   }
 
@@ -71,7 +76,7 @@ export function DecisionBar({ flow, decisions, notice, isQueued }: DecisionBarPr
         variant={decision === decisions.at(-1) ? mainVariant : 'secondary'}
         isDisabled={decision.isDisabled || !isOnline}
         onPress={() => handlePress(decision)}
-        className="min-w-[40%] max-w-full grow"
+        className="max-w-full grow"
       />
     );
   }

@@ -35,7 +35,11 @@ export function WorkerFacts({ worker }: { worker: WorkerCase }): ReactNode {
         }
       />
       <View className="gap-3 p-3.5">
-        <InfoRow icon={Wrench} label={t('operator.worker.trades')} text={tradeNames.join('\n')} />
+        <InfoRow
+          icon={Wrench}
+          label={t('operator.worker.trades')}
+          text={tradeNames.map((name) => `• ${name}`).join('\n')}
+        />
         <InfoRow
           icon={MapPin}
           label={t('operator.worker.area')}

@@ -26,7 +26,6 @@ export function ProfileHero(): ReactNode {
   return (
     <Hero className="gap-3">
       <Touchable
-        aria-label={`${displayName}, ${t('profile.edit.title')}`}
         onPress={() => navigation.navigate('EditProfile')}
         className="flex-row items-center gap-3.5"
       >
@@ -39,7 +38,11 @@ export function ProfileHero(): ReactNode {
           </Text>
           {phone ? <Text color="onSage">{formatPhone(phone)}</Text> : null}
         </View>
-        <View className="rounded-full bg-white/15 p-2.5">
+        <View
+          role="img"
+          aria-label={t('profile.edit.title')}
+          className="rounded-full bg-white/15 p-2.5"
+        >
           <Icon icon={Pencil} size={16} color="white" />
         </View>
       </Touchable>

@@ -5,7 +5,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface UnderlineTabsProps<Value extends string> {
-  tabs: readonly { value: Value; label: string; count?: number }[];
+  /** A `count` is drawn above its label, and is null while unknown. */
+  tabs: readonly { value: Value; label: string; count?: number | null }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -26,37 +27,31 @@ export function UnderlineTabs<Value extends string>({
         <View role="tablist" className="grow flex-row">
           {tabs.map((tab) => {
             const isSelected = tab.value === value;
+            const hasCount = tab.count !== undefined;
+            const countColor = tab.count ? 'ink' : 'muted';
             return (
               <Touchable
                 key={tab.value}
                 role="tab"
                 aria-selected={isSelected}
                 onPress={() => onChange(tab.value)}
-                className="grow flex-row items-center justify-center gap-1.5 px-2 py-3"
+                className={clsx(
+                  'grow flex-col-reverse items-center justify-center',
+                  hasCount ? 'px-1 pb-2.5' : 'px-2 py-3',
+                )}
               >
                 <Text
-                  variant="subheading"
+                  variant={hasCount ? 'caption' : 'subheading'}
                   weight={isSelected ? 'semibold' : 'medium'}
                   color={isSelected ? 'sage' : 'muted'}
                 >
                   {tab.label}
                 </Text>
-                {tab.count ? (
-                  <View
-                    className={clsx(
-                      'min-w-5 items-center rounded-full px-1.5 py-px',
-                      isSelected ? 'bg-sage' : 'bg-fill',
-                    )}
-                  >
-                    <Text
-                      variant="caption"
-                      weight="semibold"
-                      color={isSelected ? 'white' : 'slate'}
-                    >
-                      {tab.count}
-                    </Text>
-                  </View>
-                ) : null}
+                {hasCount && (
+                  <Text variant="title" color={isSelected ? 'sage' : countColor}>
+                    {tab.count ?? '–'}
+                  </Text>
+                )}
                 {isSelected && (
                   <View className="absolute inset-x-3 bottom-0 h-0.5 rounded-full bg-sage" />
                 )}

@@ -76,12 +76,12 @@ export const operator: typeof zh = {
     time: 'Flagged',
   },
   decisions: {
-    approve: { label: 'Approve', done: 'Approved' },
+    approve: { label: 'Approve', done: 'Approved: {{workerName}}' },
     rejectWorker: {
       label: 'Reject',
       title: 'Reject this worker',
       message: 'The worker sees the reason, and can correct it and submit again.',
-      done: 'Worker rejected',
+      done: 'Rejected: {{workerName}}',
       presets: [
         'The ID photo is too blurred to read',
         'The name does not match the ID',
@@ -114,7 +114,7 @@ export const operator: typeof zh = {
       ],
     },
     completeOrder: {
-      label: 'Complete order',
+      label: 'Complete',
       title: 'Complete this order',
       message: 'Both parties see the reason, and any open report is resolved. This is final.',
       done: 'Order completed',
@@ -150,7 +150,7 @@ export const operator: typeof zh = {
       label: 'Reject',
       title: 'Reject this certificate',
       message: 'The worker sees the reason, and can upload it again.',
-      done: 'Certificate rejected',
+      done: 'Rejected: {{workerName}}',
       presets: [
         'The photo is too blurred to read',
         'The name does not match your ID',
@@ -177,7 +177,7 @@ export const operator: typeof zh = {
   lookup: {
     title: 'Look up',
     label: 'Order number or mobile number',
-    hint: 'An order shows its {{digitCount}}-digit number',
+    hint: 'An order number has {{digitCount}} digits',
     submit: 'Search',
     account: 'Account',
     orders: 'Recent orders',

@@ -20,7 +20,7 @@ export const operator = {
     noSuspended: { title: '没有被暂停的师傅', message: '要暂停某位师傅，先按手机号查到本人。' },
   },
   case: {
-    waitingCount: '还有 {{caseCount}} 件待办',
+    waitingCount: '共 {{caseCount}} 件待办',
     skip: '跳过',
     next: '下一件',
     noDecision: '目前没有需要处理的事项',
@@ -42,7 +42,7 @@ export const operator = {
   },
   order: {
     title: '订单详情',
-    dispute: '客户提出争议',
+    dispute: '客户提出异议',
     report: { customer: '客户投诉', worker: '师傅投诉' },
     status: { open: '待处理', resolved: '已处理' },
     resolution: '处理结果：{{resolution}}',
@@ -66,12 +66,12 @@ export const operator = {
     time: '举报时间',
   },
   decisions: {
-    approve: { label: '通过', done: '已通过审核' },
+    approve: { label: '通过', done: '已通过：{{workerName}}' },
     rejectWorker: {
       label: '驳回',
       title: '驳回认证',
       message: '师傅会看到原因，改好后可以重新提交。',
-      done: '已驳回',
+      done: '已驳回：{{workerName}}',
       presets: ['证件照片模糊，看不清', '姓名和证件不一致', '证件已过期', '不是本人的有效证件'],
     },
     suspendWorker: {
@@ -113,7 +113,7 @@ export const operator = {
       label: '驳回',
       title: '驳回证书',
       message: '师傅会看到原因，可以重新上传。',
-      done: '证书已驳回',
+      done: '已驳回：{{workerName}}',
       presets: [
         '照片模糊，看不清',
         '姓名和实名信息不一致',
