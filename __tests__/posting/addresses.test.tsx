@@ -50,6 +50,19 @@ test('an address is not saved when the customer declines', async () => {
   expect(api.getCalls('createAddress')).toEqual([]);
 });
 
+test('a new address does not inherit the fix of the preselected one', async () => {
+  const { api } = await renderPostRequest();
+  await pressControl('button', 'Change address');
+  await pressControl('button', 'Use a new address');
+  await pressControl('button', /^District,/);
+  await selectDistrict('Binjiang');
+  await fillField('Street address', '江南大道 1 号');
+  await describeAndPublish();
+  expect(api.getCalls('publishRequest')).toMatchObject([
+    { body: { addressLine: '江南大道 1 号', lat: null, lng: null } },
+  ]);
+});
+
 test('a fix far from the chosen district is not used, and the form says so', async () => {
   const { api } = await renderFirstRequest();
   await pressControl('button', 'Use my location');

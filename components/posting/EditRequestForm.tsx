@@ -47,5 +47,12 @@ export function EditRequestForm({ request }: { request: RequestDetail }): ReactN
       />
     </>
   );
-  return <RequestForm state={state} title={t('customer.post.editTitle')} footer={footer} />;
+  return (
+    <RequestForm
+      state={state}
+      publishedTradeId={request.tradeId}
+      title={t('customer.post.editTitle')}
+      footer={footer}
+    />
+  );
 }

@@ -15,12 +15,18 @@ import { TradeSection } from './TradeSection';
 
 interface RequestFormProps {
   state: RequestFormState;
+  /** The trade of a request being edited, which it may keep even if deactivated. */
+  publishedTradeId?: string;
   title: string;
   headerAction?: ReactNode;
   footer: ReactNode;
 }
 
-export function RequestForm({ state, ...screenProps }: RequestFormProps): ReactNode {
+export function RequestForm({
+  state,
+  publishedTradeId,
+  ...screenProps
+}: RequestFormProps): ReactNode {
   const { t } = useTranslation();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { control } = state.form;
@@ -53,7 +59,10 @@ export function RequestForm({ state, ...screenProps }: RequestFormProps): ReactN
         <FormSections
           onInvalidSection={(offsetY) => scrollRef.current?.scrollTo({ y: offsetY })}
           sections={[
-            { fieldNames: ['tradeId'], content: <TradeSection /> },
+            {
+              fieldNames: ['tradeId'],
+              content: <TradeSection publishedTradeId={publishedTradeId} />,
+            },
             { fieldNames: ['description'], content: descriptionField },
             { fieldNames: ['photoUrls'], content: photoField },
             { fieldNames: ADDRESS_FIELD_NAMES, content: <AddressSection {...state} /> },

@@ -13,7 +13,7 @@ import { SafetyCard } from './SafetyCard';
 import { SymptomPhrases } from './SymptomPhrases';
 
 /** The trade, with the safety advice and symptom phrases that go with it. */
-export function TradeSection(): ReactNode {
+export function TradeSection({ publishedTradeId }: { publishedTradeId?: string }): ReactNode {
   const { t } = useTranslation();
   const { language } = usePreferences();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -21,8 +21,8 @@ export function TradeSection(): ReactNode {
   const entry = useTrade(field.value);
   const hazard = entry && getTradeHazard(entry.group.key, entry.trade.key);
   const phrases = entry ? listSymptomPhrases(entry.group.key, entry.trade.key, language) : [];
-  const inactiveError =
-    entry?.trade.active === false ? ERRORS.trade_unavailable[language] : undefined;
+  const isUnavailable = entry?.trade.active === false && field.value !== publishedTradeId;
+  const inactiveError = isUnavailable ? ERRORS.trade_unavailable[language] : undefined;
 
   return (
     <>
