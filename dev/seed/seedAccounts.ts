@@ -22,10 +22,7 @@ const WORKER_TRADE_KEYS = [
 
 export async function uploadDemoPhoto(account: Account, purpose: UploadPurpose): Promise<string> {
   const fileName = purpose === 'request' ? 'leakingTap.png' : 'document.png';
-  return account.uploadPhoto(
-    purpose,
-    await readFile(new URL(`photos/${fileName}`, import.meta.url)),
-  );
+  return account.uploadPhoto(purpose, await readFile(`dev/seed/photos/${fileName}`));
 }
 
 async function seedAccount(
