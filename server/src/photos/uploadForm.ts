@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import type { MultipartFile } from '@fastify/multipart';
 import { type Language, LIMITS, uploadInputSchema, type UploadPurpose } from '@jianglin/contract';
 import type { FastifyRequest } from 'fastify';
@@ -10,13 +12,12 @@ function throwMalformedForm(): never {
   throw new ApiError('malformed_request', 'file');
 }
 
+/** `toBuffer` alone waits for the whole of an oversized file, and can return it truncated. */
 async function readFileContent(file: MultipartFile): Promise<Buffer> {
-  try {
-    return await file.toBuffer();
-  } catch {
-    if (file.file.truncated) throw new ApiError('photo_too_large', 'file');
-    throwMalformedForm();
-  }
+  const content = file.toBuffer();
+  await Promise.race([content, once(file.file, 'limit')]).catch(() => {});
+  if (file.file.truncated) throw new ApiError('photo_too_large', 'file');
+  return content.catch(throwMalformedForm);
 }
 
 export async function readUploadForm(
