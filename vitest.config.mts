@@ -1,5 +1,15 @@
 import { defineConfig } from 'vitest/config';
 
+/** Needs rclone, so it is a project of its own, outside `npm test`. */
+const S3_TEST_PATH = 'test/server/production/s3.test.ts';
+
+const serverTestOptions = {
+  globalSetup: 'test/support/templateDatabase.ts',
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 30_000, interval: 20 } },
+};
+
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
@@ -10,12 +20,11 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['test/server/**/*.test.ts'],
-          globalSetup: 'test/support/templateDatabase.ts',
-          testTimeout: 120_000,
-          hookTimeout: 120_000,
-          expect: { poll: { timeout: 30_000, interval: 20 } },
+          exclude: [S3_TEST_PATH],
+          ...serverTestOptions,
         },
       },
+      { extends: true, test: { name: 's3', include: [S3_TEST_PATH], ...serverTestOptions } },
     ],
   },
 });

@@ -7,10 +7,15 @@ export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 const SERVER_ENTRY = 'server/src/main.ts';
 const OPERATOR_ENTRY = 'server/src/operatorCommand.ts';
 
+/** Only what pg and tsx read, so that no setting of the developer's reaches the server. */
+const INHERITED_ENVIRONMENT = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => /^(PG[A-Z]+|HOME|TMPDIR)$/.test(name)),
+);
+
 function startEntry(entryPath: string, environment: Environment, entryArguments: string[] = []) {
   const child = fork(entryPath, entryArguments, {
     execArgv: ['--import', 'tsx'],
-    env: environment,
+    env: { ...INHERITED_ENVIRONMENT, ...environment },
     silent: true,
   });
   const output = { stdout: '', stderr: '' };

@@ -8,7 +8,7 @@ export async function startWebhookReceiver(secret: string) {
   const app = createFastify({ forceCloseConnections: true });
   const receiver = {
     isAvailable: true,
-    refusalCount: 0,
+    refusedChannels: [] as string[],
     sms: [] as SmsMessage[],
     mail: [] as MailMessage[],
     push: [] as PushDelivery[][],
@@ -24,7 +24,7 @@ export async function startWebhookReceiver(secret: string) {
       `/${channel}`,
       async ({ body, headers }, reply) => {
         if (receiver.isAvailable) messages.push(verifier.verify(body, headers));
-        else receiver.refusalCount += 1;
+        else receiver.refusedChannels.push(channel);
         return reply.code(receiver.isAvailable ? 204 : 503).send();
       },
     );

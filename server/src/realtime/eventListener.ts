@@ -21,6 +21,7 @@ async function connectListener(
 ): Promise<pg.Client> {
   const client = new pg.Client({
     connectionString: databaseUrl,
+    application_name: 'jianglin-events',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: CONNECTION_TIMEOUT_MS,
   });
