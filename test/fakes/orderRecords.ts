@@ -34,6 +34,7 @@ export const buildOrder = createBuilder<Contract.Order>({
   reports: [],
   review: null,
   unreadMessageCount: 0,
+  counterpartReadSequence: 0,
   cancelledBy: null,
   cancelReason: null,
   assignedAt: NOW,

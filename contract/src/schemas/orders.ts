@@ -67,6 +67,8 @@ export const orderSchema = z.object({
   reports: z.array(reportSchema),
   review: reviewSchema.nullable(),
   unreadMessageCount: z.int(),
+  /** The other party has read the chat up to this sequence. */
+  counterpartReadSequence: z.int(),
   cancelledBy: z.enum(ORDER_ACTORS).nullable(),
   cancelReason: z.string().nullable(),
   assignedAt: timestampField,

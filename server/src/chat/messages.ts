@@ -85,7 +85,9 @@ export async function sendMessage(
     .updateTable('chatThreads')
     .set({
       lastSequence: sequence,
-      readSequence: sql`case when user_id = ${senderId} then ${sequence} else read_sequence end`,
+      // A queued message can be sent with the chat closed, so sending skips no unread message.
+      readSequence: sql`case when user_id = ${senderId} and read_sequence = last_sequence
+        then ${sequence} else read_sequence end`,
       updatedAt: now,
     })
     .where('orderId', '=', orderId)

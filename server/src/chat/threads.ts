@@ -2,13 +2,19 @@ import type { ChatThread, Page, PageQuery } from '@jianglin/contract';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
-import { isOperator, type Serializable, type UserContext } from '../core/context';
+import {
+  isOperator,
+  type QueryContext,
+  type Serializable,
+  type UserContext,
+} from '../core/context';
 import { selectDisplayName } from '../core/displayName';
 import { createNotFoundError } from '../core/errors';
 import type { Row } from '../db/database';
-import { fetchPage } from '../db/pagination';
+import { precompilePagedQuery } from '../db/pagination';
 import { markChatNotificationsRead } from '../notifications/inbox';
 import { isOrderParty } from '../orders/access';
+import { publishDataChange } from '../realtime/events';
 
 export function getOwnThread(
   { db, userId }: UserContext,
@@ -32,32 +38,37 @@ export async function canReadChat(context: UserContext, orderId: string): Promis
   return rows.length > 0;
 }
 
-export function listThreads(
-  { db, userId, language }: UserContext,
-  { cursor }: PageQuery,
-): Promise<Page<Serializable<ChatThread>>> {
-  const query = db
-    .selectFrom('chatThreads')
-    .innerJoin('orders', 'orders.id', 'chatThreads.orderId')
-    .innerJoin('users', 'users.id', 'chatThreads.counterpartId')
-    .select(['orderId', 'orders.status as orderStatus', 'tradeId', 'updatedAt'])
-    .select(({ selectFrom }) => [
-      'avatarUrl as counterpartAvatarUrl',
-      selectDisplayName('users', language).as('counterpartName'),
-      sql<number>`last_sequence - read_sequence`.as('unreadCount'),
-      jsonObjectFrom(
-        selectFrom('messages')
-          .selectAll()
-          .whereRef('messages.orderId', '=', 'chatThreads.orderId')
-          .whereRef('sequence', '=', 'lastSequence'),
-      ).as('lastMessage'),
-    ])
-    .where('userId', '=', userId);
-  return fetchPage(query, cursor, {
+const threadsQuery = precompilePagedQuery(
+  ({ db, userId, language }: QueryContext) =>
+    db
+      .selectFrom('chatThreads')
+      .innerJoin('orders', 'orders.id', 'chatThreads.orderId')
+      .innerJoin('users', 'users.id', 'chatThreads.counterpartId')
+      .select(['orderId', 'orders.status as orderStatus', 'tradeId', 'updatedAt'])
+      .select(({ selectFrom }) => [
+        'avatarUrl as counterpartAvatarUrl',
+        selectDisplayName('users', language).as('counterpartName'),
+        UNREAD_MESSAGE_COUNT.as('unreadCount'),
+        jsonObjectFrom(
+          selectFrom('messages')
+            .selectAll()
+            .whereRef('messages.orderId', '=', 'chatThreads.orderId')
+            .whereRef('sequence', '=', 'lastSequence'),
+        ).as('lastMessage'),
+      ])
+      .where('userId', '=', userId),
+  {
     columns: ['updatedAt', 'orderId'],
     direction: 'desc',
     getKey: (thread) => [thread.updatedAt, thread.orderId],
-  });
+  },
+);
+
+export function listThreads(
+  context: UserContext,
+  { cursor }: PageQuery,
+): Promise<Page<Serializable<ChatThread>>> {
+  return threadsQuery.fetchPage(context, cursor);
 }
 
 export async function markMessagesRead(
@@ -65,12 +76,13 @@ export async function markMessagesRead(
   orderId: string,
   sequence: number,
 ): Promise<void> {
-  await context.db
+  const { counterpartId } = await context.db
     .updateTable('chatThreads')
     .set({ readSequence: sql`greatest(read_sequence, least(last_sequence, ${sequence}))` })
     .where('orderId', '=', orderId)
     .where('userId', '=', context.userId)
-    .returning('orderId')
+    .returning('counterpartId')
     .executeTakeFirstOrThrow(createNotFoundError);
   await markChatNotificationsRead(context, orderId);
+  await publishDataChange(context, [counterpartId], ['threads']);
 }

@@ -15,3 +15,9 @@ export async function countRows<Schema, TableName extends keyof Schema>(
     select ${ROW_COUNT} as row_count from ${query} as counted`.execute(db);
   return rows[0]?.rowCount ?? 0;
 }
+
+/** For a `chat_threads` row: the counterpart's messages after the read position. */
+export const UNREAD_MESSAGE_COUNT = sql<number>`(
+  select count(*)::int from messages
+  where messages.order_id = chat_threads.order_id
+    and sequence > read_sequence and sender_id = counterpart_id)`;

@@ -2,41 +2,50 @@ import {
   type Badges,
   type InboxNotification,
   NOTIFICATION_TYPES,
-  type NotificationFilter,
+  type NotificationCategory,
   type NotificationQuery,
   type Page,
 } from '@jianglin/contract';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 
-import type { Serializable, UserContext } from '../core/context';
-import { matchAnyId } from '../db/expressions';
-import { fetchPage, getCreationKey } from '../db/pagination';
+import type { QueryContext, Serializable, UserContext } from '../core/context';
+import { matchAnyId, UNREAD_MESSAGE_COUNT } from '../db/expressions';
+import { getCreationKey, precompilePagedQuery } from '../db/pagination';
+import { precompileQuery } from '../db/precompiledQuery';
 
 /** A badge shows "99+" beyond this, so counting stops here. */
 const MAX_BADGE_COUNT = 100;
 
-function matchFilter(filter: NotificationFilter): RawBuilder<boolean> {
-  if (filter === 'unread') return sql`read_at is null`;
-  const types = Object.entries(NOTIFICATION_TYPES)
-    .filter(([, { category }]) => category === filter)
+const notificationsQuery = precompilePagedQuery(
+  ({
+    db,
+    userId,
+    types,
+    isUnreadOnly,
+  }: QueryContext<{ types: string[] | null; isUnreadOnly: boolean }>) =>
+    db
+      .selectFrom('notifications')
+      .select(['id', 'type', 'requestId', 'orderId', 'tradeId', 'isSilent', 'readAt', 'createdAt'])
+      .where('userId', '=', userId)
+      .where('isDismissed', '=', false)
+      .where(sql<boolean>`(${types}::text[] is null or type = any(${types}))`)
+      .where(sql<boolean>`(read_at is null or not ${isUnreadOnly})`),
+  { columns: ['createdAt', 'id'], direction: 'desc', getKey: getCreationKey },
+);
+
+function listTypesOfCategory(category: NotificationCategory): string[] {
+  return Object.entries(NOTIFICATION_TYPES)
+    .filter(([, definition]) => definition.category === category)
     .map(([type]) => type);
-  return sql`type = any(${types})`;
 }
 
 export function listNotifications(
-  { db, userId }: UserContext,
+  context: UserContext,
   { cursor, filter }: NotificationQuery,
 ): Promise<Page<Serializable<InboxNotification>>> {
-  const query = db
-    .selectFrom('notifications')
-    .select(['id', 'type', 'requestId', 'orderId', 'tradeId', 'isSilent', 'readAt', 'createdAt'])
-    .where('userId', '=', userId)
-    .where('isDismissed', '=', false);
-  return fetchPage(filter ? query.where(matchFilter(filter)) : query, cursor, {
-    columns: ['createdAt', 'id'],
-    direction: 'desc',
-    getKey: getCreationKey,
-  });
+  const isUnreadOnly = filter === 'unread';
+  const types = filter && !isUnreadOnly ? listTypesOfCategory(filter) : null;
+  return notificationsQuery.fetchPage({ ...context, types, isUnreadOnly }, cursor);
 }
 
 /** Marks every unread notification when `ids` is undefined. */
@@ -91,16 +100,18 @@ export async function dismissNotifications(context: UserContext, ids: string[]):
     .execute();
 }
 
-export function getBadges({ db, userId }: UserContext): Promise<Badges> {
-  return db
-    .selectNoFrom([
-      sql<number>`(select count(*)::int from (
+const badgesQuery = precompileQuery(({ db, userId }: QueryContext) =>
+  db.selectNoFrom([
+    sql<number>`(select count(*)::int from (
         select from notifications where user_id = ${userId} and read_at is null
         order by created_at desc limit ${sql.lit(MAX_BADGE_COUNT)}) as unread)`.as(
-        'unreadNotificationCount',
-      ),
-      sql<number>`(select coalesce(sum(last_sequence - read_sequence), 0)::int from chat_threads
+      'unreadNotificationCount',
+    ),
+    sql<number>`(select coalesce(sum(${UNREAD_MESSAGE_COUNT}), 0)::int from chat_threads
         where user_id = ${userId} and read_sequence < last_sequence)`.as('unreadMessageCount'),
-    ])
-    .executeTakeFirstOrThrow();
+  ]),
+);
+
+export function getBadges(context: UserContext): Promise<Badges> {
+  return badgesQuery.executeTakeFirstOrThrow(context);
 }

@@ -10,28 +10,17 @@ import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 
-import type { Serializable, UserContext } from '../core/context';
+import type { QueryContext, Serializable, UserContext } from '../core/context';
 import { selectDisplayName } from '../core/displayName';
 import { createNotFoundError } from '../core/errors';
+import { precompileQuery } from '../db/precompiledQuery';
+import { UNREAD_MESSAGE_COUNT } from '../db/expressions';
 import { selectWorkerSummary } from '../workers/workerViews';
-import { getViewerRole, type OrderRow } from './access';
+import { getViewerRole } from './access';
 import { selectReviews } from './reviewViews';
 
-type RequestPart =
-  'description' | 'photoUrls' | 'addressLine' | 'district' | 'lat' | 'lng' | 'isApproximate';
-type RelatedPart =
-  | 'response'
-  | 'worker'
-  | 'customer'
-  | 'events'
-  | 'changes'
-  | 'reports'
-  | 'review'
-  | 'unreadMessageCount';
-type OrderRecord = OrderRow & Pick<Order, RequestPart | RelatedPart>;
-
-function loadOrderRecord(context: UserContext, orderId: string): Promise<OrderRecord> {
-  const { db, language, userId } = context;
+const orderQuery = precompileQuery((context: QueryContext<{ orderId: string }>) => {
+  const { db, language, userId, orderId } = context;
   const response = db
     .selectFrom('responses')
     .selectAll()
@@ -44,8 +33,11 @@ function loadOrderRecord(context: UserContext, orderId: string): Promise<OrderRe
   const changes = db.selectFrom('orderChanges').selectAll().where('orderId', '=', orderId);
   const reports = db.selectFrom('reports').selectAll().where('orderId', '=', orderId);
   const unreadMessageCount = sql<number>`coalesce((
-    select last_sequence - read_sequence from chat_threads
+    select ${UNREAD_MESSAGE_COUNT} from chat_threads
     where order_id = ${orderId} and user_id = ${userId}), 0)`;
+  const counterpartReadSequence = sql<number>`coalesce((
+    select read_sequence from chat_threads
+    where order_id = ${orderId} and counterpart_id = ${userId}), 0)`;
 
   return db
     .selectFrom('orders')
@@ -63,17 +55,20 @@ function loadOrderRecord(context: UserContext, orderId: string): Promise<OrderRe
       jsonArrayFrom(reports.orderBy('id')).as('reports'),
       jsonObjectFrom(selectReviews(context).where('orderId', '=', orderId)).as('review'),
       unreadMessageCount.as('unreadMessageCount'),
+      counterpartReadSequence.as('counterpartReadSequence'),
     ])
-    .where('orders.id', '=', orderId)
-    .executeTakeFirstOrThrow(createNotFoundError);
-}
+    .where('orders.id', '=', orderId);
+});
 
 /** Returns the order with only what this viewer may see. */
 export async function getOrder(
   context: UserContext,
   orderId: string,
 ): Promise<Serializable<Order>> {
-  const order = await loadOrderRecord(context, orderId);
+  const order = await orderQuery.executeTakeFirstOrThrow(
+    { ...context, orderId },
+    createNotFoundError,
+  );
   const viewerRole = getViewerRole(context, order);
   const isActive = isOrderActive(order.status);
   const canSeeAddress = viewerRole === 'customer' || isActive;

@@ -153,6 +153,20 @@ describe('unread messages', () => {
     expect(await listUnreadCounts(customer)).toEqual([0, 0, 0]);
   });
 
+  test('stay unread when the recipient sends without having read them', async () => {
+    await sendBurst(customerChat, 2);
+    await workerChat.sendMessage('我已出发');
+
+    expect(await listUnreadCounts(worker)).toEqual([2, 2, 2]);
+  });
+
+  test("show to their sender as the counterpart's read position", async () => {
+    await sendBurst(customerChat, 3);
+    await markRead(worker, 2);
+
+    expect((await getOrder(customer, orderId)).counterpartReadSequence).toBe(2);
+  });
+
   test('stay read when an older read position arrives late', async () => {
     await sendBurst(customerChat, 3);
     await markRead(worker, 2);
