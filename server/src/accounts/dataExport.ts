@@ -1,14 +1,14 @@
 import type { AccountExport } from '@jianglin/contract';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
-import type { Serializable, UserContext } from '../core/context';
+import type { QueryContext, Serializable, UserContext } from '../core/context';
+import { precompileQuery } from '../db/precompiledQuery';
 import { isOrderOfUser } from '../orders/access';
 import { selectPublicRequestColumns } from '../requests/columns';
 import { getUser } from './users';
 
 /** Holds what the user wrote or took part in, and nothing private to another person. */
-export async function exportAccount(context: UserContext): Promise<Serializable<AccountExport>> {
-  const { db, now, userId } = context;
+const recordsQuery = precompileQuery(({ db, now, userId }: QueryContext) => {
   const orders = db.selectFrom('orders').where(isOrderOfUser(userId));
   const orderIds = orders.select('id');
   const queries = {
@@ -50,10 +50,12 @@ export async function exportAccount(context: UserContext): Promise<Serializable<
       .select(['platform', 'updatedAt'])
       .where('userId', '=', userId),
   };
-  const records = await db
-    .selectNoFrom(
-      Object.entries(queries).map(([name, query]) => jsonArrayFrom<object>(query).as(name)),
-    )
-    .executeTakeFirstOrThrow();
-  return { exportedAt: now, user: await getUser(context, userId), records };
+  return db.selectNoFrom(
+    Object.entries(queries).map(([name, query]) => jsonArrayFrom<object>(query).as(name)),
+  );
+});
+
+export async function exportAccount(context: UserContext): Promise<Serializable<AccountExport>> {
+  const records = await recordsQuery.executeTakeFirstOrThrow(context);
+  return { exportedAt: context.now, user: await getUser(context, context.userId), records };
 }

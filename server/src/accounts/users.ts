@@ -3,8 +3,15 @@ import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { v7 as createId } from 'uuid';
 
-import type { Context, RequestContext, Serializable, UserContext } from '../core/context';
+import type {
+  Context,
+  QueryContext,
+  RequestContext,
+  Serializable,
+  UserContext,
+} from '../core/context';
 import { createDefaultDisplayName, selectDisplayName } from '../core/displayName';
+import { precompileQuery } from '../db/precompiledQuery';
 import { replacePhotos } from '../uploads/attachments';
 
 /** Returns the id of the number's account, with its row locked. */
@@ -29,18 +36,18 @@ export async function findOrCreateUser(
   return id;
 }
 
-export function getUser(
-  { db, language }: RequestContext,
-  userId: string,
-): Promise<Serializable<User>> {
+const userQuery = precompileQuery(({ db, language, userId }: QueryContext) => {
   const workerProfile = db.selectFrom('workerProfiles').selectAll().where('userId', '=', userId);
   return db
     .selectFrom('users')
     .select(['id', 'phone', 'roles', 'avatarUrl', 'language', 'notificationSettings'])
     .select(['createdAt', 'deletedAt', selectDisplayName('users', language).as('displayName')])
     .select(jsonObjectFrom(workerProfile).as('worker'))
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+    .where('id', '=', userId);
+});
+
+export function getUser(context: RequestContext, userId: string): Promise<Serializable<User>> {
+  return userQuery.executeTakeFirstOrThrow({ ...context, userId });
 }
 
 export async function updateUser(

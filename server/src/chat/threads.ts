@@ -11,6 +11,7 @@ import {
 import { selectDisplayName } from '../core/displayName';
 import { createNotFoundError } from '../core/errors';
 import type { Row } from '../db/database';
+import { UNREAD_MESSAGE_COUNT } from '../db/expressions';
 import { precompilePagedQuery } from '../db/pagination';
 import { markChatNotificationsRead } from '../notifications/inbox';
 import { isOrderParty } from '../orders/access';

@@ -3,6 +3,8 @@ import { randomInt } from 'node:crypto';
 import type { Language, LocalizedText } from '@jianglin/contract';
 import { type RawBuilder, sql } from 'kysely';
 
+import type { Operand } from '../db/precompiledQuery';
+
 const FORMER_USER: LocalizedText = { zh: '已注销用户', en: 'Former user' };
 const DEFAULT_NAME_PREFIX: LocalizedText = { zh: '邻居', en: 'Neighbour ' };
 /** Consonants only, so that a suffix spells no word. */
@@ -22,6 +24,10 @@ export function createWorkerDisplayName(realName: string): string {
 }
 
 /** The display name in `usersTable`, or "Former user" for a deleted account. */
-export function selectDisplayName(usersTable: string, language: Language): RawBuilder<string> {
-  return sql`coalesce(${sql.table(usersTable)}.display_name, ${FORMER_USER[language]})`;
+export function selectDisplayName(
+  usersTable: string,
+  language: Operand<Language>,
+): RawBuilder<string> {
+  const formerUserName = sql`${sql.lit(JSON.stringify(FORMER_USER))}::jsonb ->> ${language}::text`;
+  return sql`coalesce(${sql.table(usersTable)}.display_name, ${formerUserName})`;
 }

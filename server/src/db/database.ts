@@ -54,6 +54,8 @@ export function createDatabase(
 ): Database {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.DATE, (text: string) => text);
+  // V8 parses PostgreSQL's ISO output several times faster than pg's default parser does.
+  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) => new Date(text));
 
   const pool = new pg.Pool({
     connectionString: databaseUrl,

@@ -3,6 +3,8 @@ import { type SelectQueryBuilder, sql, type StringReference } from 'kysely';
 import { z } from 'zod';
 
 import { ApiError } from '../core/errors';
+import type { Database } from './database';
+import { type Operands, PrecompiledQuery, type QueryFactory } from './precompiledQuery';
 
 /** Queries fetch one extra row, whose presence shows that another page follows. */
 export const PAGE_FETCH_COUNT = LIMITS.pageSize + 1;
@@ -43,31 +45,48 @@ interface TimeOrdering<Column, Item> {
   getKey: (item: Item) => [time: Date, id: string];
 }
 
-/** Runs `query` with keyset pagination on a timestamp and an id. */
-export async function fetchPage<Schema, TableName extends keyof Schema, Item>(
-  query: SelectQueryBuilder<Schema, TableName, Item>,
-  cursor: string | undefined,
-  { columns, direction, getKey }: TimeOrdering<StringReference<Schema, TableName>, NoInfer<Item>>,
-): Promise<Page<Item>> {
+interface PagedQuery<Input, Item> {
+  fetchPage(input: Input, cursor: string | undefined): Promise<Page<Item>>;
+}
+
+/** Precompiles the query with keyset pagination on a timestamp and an id. */
+export function precompilePagedQuery<
+  Input extends { db: Database },
+  Schema,
+  TableName extends keyof Schema,
+  Item,
+>(
+  buildQuery: QueryFactory<Input, SelectQueryBuilder<Schema, TableName, Item>>,
+  { columns, direction, getKey }: NoInfer<TimeOrdering<StringReference<Schema, TableName>, Item>>,
+): PagedQuery<Input, Item> {
   const timeColumn = sql.ref(columns[0]);
   const idColumn = sql.ref(columns[1]);
-  const key = decodeCursor(cursor, timeCursorSchema);
-  const remainingRows = key
-    ? query.where(
+  const selectPage = (input: Input): SelectQueryBuilder<Schema, TableName, Item> =>
+    buildQuery(input)
+      .orderBy(timeColumn, direction)
+      .orderBy(idColumn, direction)
+      .limit(sql.lit(PAGE_FETCH_COUNT));
+  const firstPageQuery = new PrecompiledQuery(selectPage);
+  const laterPageQuery = new PrecompiledQuery(
+    (input: Input & Operands<{ cursorTime: Date; cursorId: string }>) =>
+      selectPage(input).where(
         sql`(${timeColumn}, ${idColumn})`,
         direction === 'asc' ? '>' : '<',
-        sql`(${sql.join(key)})`,
-      )
-    : query;
-  const rows: Item[] = await remainingRows
-    .orderBy(timeColumn, direction)
-    .orderBy(idColumn, direction)
-    .limit(sql.lit(PAGE_FETCH_COUNT))
-    .execute();
-  return createPage(rows, (item) => {
-    const [time, id] = getKey(item);
-    return [time.getTime(), id];
-  });
+        sql`(${input.cursorTime}, ${input.cursorId})`,
+      ),
+  );
+
+  async function fetchPage(input: Input, cursor: string | undefined): Promise<Page<Item>> {
+    const key = decodeCursor(cursor, timeCursorSchema);
+    const rows = key
+      ? await laterPageQuery.execute({ ...input, cursorTime: key[0], cursorId: key[1] })
+      : await firstPageQuery.execute(input);
+    return createPage(rows, (item) => {
+      const [time, id] = getKey(item);
+      return [time.getTime(), id];
+    });
+  }
+  return { fetchPage };
 }
 
 export function getCreationKey(row: { createdAt: Date; id: string }): [Date, string] {

@@ -30,39 +30,35 @@ function createPlaceholders<Input extends { db: Database }>(input: Input): Input
   });
 }
 
-/** Kysely's execution methods, each taking the values of the query's placeholders. */
-export interface PrecompiledQuery<Input, ResultRow> {
-  execute(input: Input): Promise<ResultRow[]>;
-  executeTakeFirstOrThrow(input: Input, createError?: () => Error): Promise<ResultRow>;
+/** Has Kysely's execution methods, each of which takes the values for the placeholders. */
+export class PrecompiledQuery<Input extends { db: Database }, ResultRow> {
+  private query?: CompiledQuery;
+
+  constructor(private readonly buildQuery: (input: Input) => Query<ResultRow>) {}
+
+  async execute(input: Input): Promise<ResultRow[]> {
+    this.query ??= this.buildQuery(createPlaceholders(input)).compile(input.db);
+    const parameters = this.query.parameters.map((parameter) =>
+      parameter instanceof Placeholder ? Reflect.get(input, parameter.key) : parameter,
+    );
+    const { rows } = await input.db.executeQuery<ResultRow>({ ...this.query, parameters });
+    return rows;
+  }
+
+  async executeTakeFirstOrThrow(input: Input, createError?: () => Error): Promise<ResultRow> {
+    const [row] = await this.execute(input);
+    if (row === undefined) throw createError?.() ?? new Error('Query returned no row');
+    return row;
+  }
 }
 
 /**
- * Calls `buildQuery` only once, with a placeholder for each field of the input but `db`. Kysely
- * takes longer to build and compile most queries than PostgreSQL takes to run them.
+ * Kysely takes longer to build and compile most queries than PostgreSQL takes to run them, so
+ * this calls `buildQuery` only once, with a placeholder for each field of the input but `db`.
+ * `buildQuery` must therefore not branch on its input: put the condition in the SQL.
  */
 export function precompileQuery<Input extends { db: Database }, ResultRow>(
   buildQuery: QueryFactory<Input, Query<ResultRow>>,
 ): PrecompiledQuery<Input, ResultRow> {
-  let query: CompiledQuery | undefined;
-
-  async function execute(input: Input): Promise<ResultRow[]> {
-    query ??= buildQuery(createPlaceholders(input)).compile(input.db);
-    const parameters = query.parameters.map((parameter) =>
-      parameter instanceof Placeholder ? Reflect.get(input, parameter.key) : parameter,
-    );
-    const { rows } = await input.db.executeQuery<ResultRow>({ ...query, parameters });
-    return rows;
-  }
-
-  return {
-    execute,
-    executeTakeFirstOrThrow: async (
-      input,
-      createError = () => new Error('Query returned no row'),
-    ) => {
-      const [row] = await execute(input);
-      if (row === undefined) throw createError();
-      return row;
-    },
-  };
+  return new PrecompiledQuery<Input, ResultRow>(buildQuery);
 }

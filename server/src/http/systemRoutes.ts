@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import { ApiError } from '../core/errors';
 import type { RouteHandlers } from './routeHandlers';
 
+let openApiJson: Buffer | undefined;
+
 export const systemRoutes = {
   checkHealth: async () => {},
   checkReadiness: async ({ db }) => {
@@ -10,7 +12,10 @@ export const systemRoutes = {
       throw new ApiError('service_unavailable', undefined, { cause });
     });
   },
-  getOpenApi: async (_context, { reply }) => reply.send(reply.server.swagger()),
+  getOpenApi: async (_context, { reply }) => {
+    openApiJson ??= Buffer.from(JSON.stringify(reply.server.swagger()));
+    return reply.type('application/json; charset=utf-8').send(openApiJson);
+  },
   getAppConfig: async ({ ports }) => {
     const { hotline, companyName, icpFilingNumber } = ports.settings;
     return { hotline, companyName, icpFilingNumber };

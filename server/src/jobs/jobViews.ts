@@ -1,17 +1,24 @@
-import { getDistanceKm, type JobDetail, type Page, type TabQuery } from '@jianglin/contract';
-import { type Nullable, type SelectQueryBuilder, sql } from 'kysely';
+import {
+  ACTIVE_ORDER_STATUSES,
+  getDistanceKm,
+  type JobDetail,
+  type Page,
+  type TabQuery,
+} from '@jianglin/contract';
+import { type Nullable, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
-import type { Serializable, UserContext } from '../core/context';
+import type { QueryContext, Serializable, UserContext } from '../core/context';
 import { ApiError, createNotFoundError } from '../core/errors';
-import { fetchPage } from '../db/pagination';
+import { precompilePagedQuery } from '../db/pagination';
+import { precompileQuery } from '../db/precompiledQuery';
 import type { Tables } from '../db/tables';
 import { roundDistanceKm, snapToPrivacyGrid } from '../matching/geometry';
 import { isWorkerMatched } from '../matching/matchingWorkers';
 import {
   applyRequestExpiry,
+  isInTab,
   isOpenAt,
   RESPONSE_COUNT,
-  selectListTab,
   selectOrderSummary,
   selectPublicRequestColumns,
 } from '../requests/columns';
@@ -37,7 +44,7 @@ const IS_OWN_JOB = sql<boolean>`(
   responses.id is not null and (verification = 'verified' or orders.id is not null))`;
 
 function selectJobs(
-  context: UserContext,
+  context: QueryContext,
 ): SelectQueryBuilder<
   JoinedTables,
   'requests' | 'workerProfiles' | 'responses' | 'orders',
@@ -81,31 +88,49 @@ function convertToJobDetail({
   };
 }
 
+type JobListContext = QueryContext<Pick<TabQuery, 'tab'>>;
+
+/** The active tab rarely fills a page, so without this bound it would scan every past quote. */
+function selectOldestQuoteTime({ tab, userId }: JobListContext): RawBuilder<Date> {
+  return sql`(select case when ${tab} = 'active' then (
+    select min(created_at) from (
+      select created_at from responses where worker_id = ${userId} and status = 'active'
+      union all select (select created_at from responses where id = response_id) from orders
+        where worker_id = ${userId} and status = any(${ACTIVE_ORDER_STATUSES})) as active_quotes
+    ) else '-infinity' end)`;
+}
+
+const jobsQuery = precompilePagedQuery(
+  (context: JobListContext) =>
+    selectJobs(context)
+      .where(IS_OWN_JOB)
+      .where(isInTab(context.tab, sql`(responses.status = 'active' and ${isOpenAt(context.now)})`))
+      .where('responses.createdAt', '>=', selectOldestQuoteTime(context))
+      .$narrowType<{ response: NonNullable<JobDetail['response']> }>(),
+  {
+    columns: ['responses.createdAt', 'responses.id'],
+    direction: 'desc',
+    getKey: ({ response }) => [new Date(response.createdAt), response.id],
+  },
+);
+
 export async function listJobs(
   context: UserContext,
   { tab, cursor }: TabQuery,
 ): Promise<Page<Serializable<JobDetail>>> {
-  const jobs = selectJobs(context)
-    .where(IS_OWN_JOB)
-    .$narrowType<{ response: NonNullable<JobDetail['response']> }>();
-  const isQuotePending = sql<boolean>`(responses.status = 'active' and ${isOpenAt(context.now)})`;
-  const page = await fetchPage(
-    tab ? jobs.where(selectListTab(isQuotePending), '=', tab) : jobs,
-    cursor,
-    {
-      columns: ['responses.createdAt', 'responses.id'],
-      direction: 'desc',
-      getKey: ({ response }) => [new Date(response.createdAt), response.id],
-    },
-  );
+  const page = await jobsQuery.fetchPage({ ...context, tab }, cursor);
   return { ...page, items: page.items.map(convertToJobDetail) };
 }
+
+const jobQuery = precompileQuery((context: QueryContext<{ requestId: string }>) =>
+  selectJobs(context).where('requests.id', '=', context.requestId),
+);
 
 export async function getJob(
   context: UserContext,
   requestId: string,
 ): Promise<Serializable<JobDetail>> {
-  const job = await selectJobs(context).where('requests.id', '=', requestId).executeTakeFirst();
+  const [job] = await jobQuery.execute({ ...context, requestId });
   if (job?.isOwnJob) return convertToJobDetail(job);
   if (!job || !(await isWorkerMatched(context.db, context.userId, requestId))) {
     await assertWorkerIsVerified(context);

@@ -1,11 +1,11 @@
 import type { Block, Page, PageQuery } from '@jianglin/contract';
 import { sql } from 'kysely';
 
-import type { Serializable, UserContext } from '../core/context';
+import type { QueryContext, Serializable, UserContext } from '../core/context';
 import { selectDisplayName } from '../core/displayName';
 import { createNotFoundError } from '../core/errors';
 import { matchAnyId } from '../db/expressions';
-import { fetchPage } from '../db/pagination';
+import { precompilePagedQuery } from '../db/pagination';
 import { withdrawActiveResponses } from '../jobs/responses';
 import { lockRequests } from '../requests/locking';
 
@@ -49,22 +49,27 @@ export async function unblockUser({ db, userId }: UserContext, blockedId: string
     .execute();
 }
 
-export function listBlocks(
-  { db, userId, language }: UserContext,
-  { cursor }: PageQuery,
-): Promise<Page<Serializable<Block>>> {
-  const query = db
-    .selectFrom('blocks')
-    .innerJoin('users', 'users.id', 'blocks.blockedId')
-    .select([
-      'blockedId as userId',
-      'blocks.createdAt',
-      selectDisplayName('users', language).as('displayName'),
-    ])
-    .where('blockerId', '=', userId);
-  return fetchPage(query, cursor, {
+const blocksQuery = precompilePagedQuery(
+  ({ db, userId, language }: QueryContext) =>
+    db
+      .selectFrom('blocks')
+      .innerJoin('users', 'users.id', 'blocks.blockedId')
+      .select([
+        'blockedId as userId',
+        'blocks.createdAt',
+        selectDisplayName('users', language).as('displayName'),
+      ])
+      .where('blockerId', '=', userId),
+  {
     columns: ['blocks.createdAt', 'blockedId'],
     direction: 'desc',
     getKey: (block) => [block.createdAt, block.userId],
-  });
+  },
+);
+
+export function listBlocks(
+  context: UserContext,
+  { cursor }: PageQuery,
+): Promise<Page<Serializable<Block>>> {
+  return blocksQuery.fetchPage(context, cursor);
 }

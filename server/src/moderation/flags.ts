@@ -10,12 +10,12 @@ import { sql } from 'kysely';
 import { v7 as createId } from 'uuid';
 
 import { recordAuditEntry } from '../core/auditLog';
-import type { UserContext } from '../core/context';
+import type { QueryContext, UserContext } from '../core/context';
 import { selectDisplayName } from '../core/displayName';
 import { ApiError, createNotFoundError } from '../core/errors';
 import type { Row } from '../db/database';
 import { countRows } from '../db/expressions';
-import { fetchPage, getCreationKey } from '../db/pagination';
+import { getCreationKey, precompilePagedQuery } from '../db/pagination';
 import { publishOperatorQueueChange } from '../realtime/events';
 import { blockUser } from './blocks';
 import { getFlagSubject, maskFlagSubject } from './flagSubjects';
@@ -58,21 +58,22 @@ export async function createFlag(
   return flag;
 }
 
+const flagCasesQuery = precompilePagedQuery(
+  ({ db, language }: QueryContext) =>
+    db
+      .selectFrom('flags')
+      .innerJoin('users', 'users.id', 'flags.authorId')
+      .selectAll('flags')
+      .select(selectDisplayName('users', language).as('authorName'))
+      .where('status', '=', sql.lit('open')),
+  { columns: ['flags.createdAt', 'flags.id'], direction: 'asc', getKey: getCreationKey },
+);
+
 export function listFlagCases(
-  { db, language }: UserContext,
+  context: UserContext,
   { cursor }: PageQuery,
 ): Promise<Page<FlagRow & { authorName: string }>> {
-  const query = db
-    .selectFrom('flags')
-    .innerJoin('users', 'users.id', 'flags.authorId')
-    .selectAll('flags')
-    .select(selectDisplayName('users', language).as('authorName'))
-    .where('status', '=', sql.lit('open'));
-  return fetchPage(query, cursor, {
-    columns: ['flags.createdAt', 'flags.id'],
-    direction: 'asc',
-    getKey: getCreationKey,
-  });
+  return flagCasesQuery.fetchPage(context, cursor);
 }
 
 export async function resolveFlag(

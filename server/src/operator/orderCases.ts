@@ -10,9 +10,9 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import { recordAuditEntry } from '../core/auditLog';
-import type { Serializable, UserContext } from '../core/context';
+import type { QueryContext, Serializable, UserContext } from '../core/context';
 import { selectDisplayName } from '../core/displayName';
-import { fetchPage, getCreationKey } from '../db/pagination';
+import { getCreationKey, precompilePagedQuery } from '../db/pagination';
 import type { Tables } from '../db/tables';
 import { isOrderOfUser } from '../orders/access';
 
@@ -21,7 +21,7 @@ type OrderCaseRow = Omit<OrderCase, 'statusChangedAt'> & { statusChangedAt: Date
 function selectOrderCases({
   db,
   language,
-}: UserContext): SelectQueryBuilder<Tables, 'orders', OrderCaseRow> {
+}: QueryContext): SelectQueryBuilder<Tables, 'orders', OrderCaseRow> {
   const displayName = selectDisplayName('users', language);
   return db
     .selectFrom('orders')
@@ -36,32 +36,39 @@ function selectOrderCases({
     ]);
 }
 
+const disputesQuery = precompilePagedQuery(
+  (context: QueryContext) => selectOrderCases(context).where('status', '=', sql.lit('disputed')),
+  {
+    columns: ['statusChangedAt', 'id'],
+    direction: 'asc',
+    getKey: (order) => [order.statusChangedAt, order.id],
+  },
+);
+
 export function listDisputes(
   context: UserContext,
   { cursor }: PageQuery,
 ): Promise<Page<OrderCaseRow>> {
-  return fetchPage(selectOrderCases(context).where('status', '=', sql.lit('disputed')), cursor, {
-    columns: ['statusChangedAt', 'id'],
-    direction: 'asc',
-    getKey: (order) => [order.statusChangedAt, order.id],
-  });
+  return disputesQuery.fetchPage(context, cursor);
 }
+
+const reportCasesQuery = precompilePagedQuery(
+  (context: QueryContext) => {
+    const order = selectOrderCases(context).where('id', '=', sql.ref<string>('reports.orderId'));
+    return context.db
+      .selectFrom('reports')
+      .selectAll()
+      .select(jsonObjectFrom(order).$notNull().as('order'))
+      .where('status', '=', sql.lit('open'));
+  },
+  { columns: ['createdAt', 'id'], direction: 'asc', getKey: getCreationKey },
+);
 
 export function listReportCases(
   context: UserContext,
   { cursor }: PageQuery,
 ): Promise<Page<Serializable<ReportCase>>> {
-  const order = selectOrderCases(context).where('id', '=', sql.ref<string>('reports.orderId'));
-  const query = context.db
-    .selectFrom('reports')
-    .selectAll()
-    .select(jsonObjectFrom(order).$notNull().as('order'))
-    .where('status', '=', sql.lit('open'));
-  return fetchPage(query, cursor, {
-    columns: ['createdAt', 'id'],
-    direction: 'asc',
-    getKey: getCreationKey,
-  });
+  return reportCasesQuery.fetchPage(context, cursor);
 }
 
 /** `query` is an order number or an E.164 phone number. */

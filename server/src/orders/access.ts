@@ -5,10 +5,11 @@ import { isOperator, type UserContext } from '../core/context';
 import { ApiError, createNotFoundError } from '../core/errors';
 import type { Row } from '../db/database';
 import { countRows } from '../db/expressions';
+import type { Operand } from '../db/precompiledQuery';
 
 export type OrderRow = Row<'orders'>;
 
-export function isOrderOfUser(userId: string): RawBuilder<boolean> {
+export function isOrderOfUser(userId: Operand<string>): RawBuilder<boolean> {
   return sql`(orders.customer_id = ${userId} or orders.worker_id = ${userId})`;
 }
 

@@ -1,10 +1,10 @@
 import type { Page, PageQuery } from '@jianglin/contract';
 import type { SelectQueryBuilder } from 'kysely';
 
-import type { RequestContext } from '../core/context';
+import type { QueryContext, UserContext } from '../core/context';
 import { selectDisplayName } from '../core/displayName';
 import type { Row } from '../db/database';
-import { fetchPage, getCreationKey } from '../db/pagination';
+import { getCreationKey, precompilePagedQuery } from '../db/pagination';
 import type { Tables } from '../db/tables';
 
 export type ReviewRow = Row<'reviews'> & { authorName: string };
@@ -12,7 +12,7 @@ export type ReviewRow = Row<'reviews'> & { authorName: string };
 export function selectReviews({
   db,
   language,
-}: RequestContext): SelectQueryBuilder<Tables, 'reviews' | 'users', ReviewRow> {
+}: QueryContext): SelectQueryBuilder<Tables, 'reviews' | 'users', ReviewRow> {
   return db
     .selectFrom('reviews')
     .innerJoin('users', 'users.id', 'reviews.authorId')
@@ -20,14 +20,16 @@ export function selectReviews({
     .select(selectDisplayName('users', language).as('authorName'));
 }
 
+const workerReviewsQuery = precompilePagedQuery(
+  (context: QueryContext<{ workerId: string }>) =>
+    selectReviews(context).where('workerId', '=', context.workerId),
+  { columns: ['reviews.createdAt', 'reviews.id'], direction: 'desc', getKey: getCreationKey },
+);
+
 export function listWorkerReviews(
-  context: RequestContext,
+  context: UserContext,
   workerId: string,
   { cursor }: PageQuery,
 ): Promise<Page<ReviewRow>> {
-  return fetchPage(selectReviews(context).where('workerId', '=', workerId), cursor, {
-    columns: ['reviews.createdAt', 'reviews.id'],
-    direction: 'desc',
-    getKey: getCreationKey,
-  });
+  return workerReviewsQuery.fetchPage({ ...context, workerId }, cursor);
 }

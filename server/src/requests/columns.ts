@@ -8,7 +8,7 @@ import {
 } from '@jianglin/contract';
 import { type AliasedRawBuilder, type Expression, type RawBuilder, sql } from 'kysely';
 
-import type { RequestContext } from '../core/context';
+import type { QueryContext } from '../core/context';
 import { selectDisplayName } from '../core/displayName';
 import type { Operand } from '../db/precompiledQuery';
 
@@ -56,7 +56,7 @@ export function applyRequestExpiry<Response extends Pick<JobResponse, 'status'>>
 
 /** Needs `orders` left-joined to the query. */
 export function selectOrderSummary(
-  { language }: RequestContext,
+  { language }: QueryContext,
   counterpart: OrderParty,
 ): RawBuilder<OrderSummary | null> {
   return sql`(
@@ -68,10 +68,16 @@ export function selectOrderSummary(
     from users where users.id = ${sql.ref(`orders.${counterpart}Id`)})`;
 }
 
-/** The list tab of a row: its order's when `orders` joined one, and otherwise by `isPending`. */
-export function selectListTab(isPending: Expression<boolean>): RawBuilder<ListTab> {
-  return sql`case
+/**
+ * Tests a row's list tab: its order's when `orders` joined one, and otherwise by `isPending`.
+ * Every row passes when there is no `tab`.
+ */
+export function isInTab(
+  tab: Operand<ListTab | undefined>,
+  isPending: Expression<boolean>,
+): RawBuilder<boolean> {
+  return sql`(${tab} = case
     when orders.status = any(${ACTIVE_ORDER_STATUSES}) or ${isPending} then 'active'
     when orders.status = 'completed' then 'completed'
-    else 'cancelled' end`;
+    else 'cancelled' end) is not false`;
 }

@@ -2,16 +2,17 @@ import type { JobRequest, Page, RequestDetail, TabQuery } from '@jianglin/contra
 import { type Nullable, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 
-import type { Serializable, UserContext } from '../core/context';
+import type { QueryContext, Serializable, UserContext } from '../core/context';
 import { createNotFoundError } from '../core/errors';
-import { fetchPage, getCreationKey } from '../db/pagination';
+import { getCreationKey, precompilePagedQuery } from '../db/pagination';
+import { precompileQuery } from '../db/precompiledQuery';
 import type { Tables } from '../db/tables';
 import { selectWorkerSummary } from '../workers/workerViews';
 import {
   applyRequestExpiry,
+  isInTab,
   isOpenAt,
   RESPONSE_COUNT,
-  selectListTab,
   selectOrderSummary,
   selectPublicRequestColumns,
 } from './columns';
@@ -20,7 +21,7 @@ type OwnRequestRow = Omit<Serializable<JobRequest>, 'createdAt'> & { createdAt: 
 type JoinedTables = Omit<Tables, 'orders'> & { orders: Nullable<Tables['orders']> };
 
 function selectOwnRequests(
-  context: UserContext,
+  context: QueryContext,
 ): SelectQueryBuilder<JoinedTables, 'requests' | 'orders', OwnRequestRow> {
   return context.db
     .selectFrom('requests')
@@ -31,23 +32,21 @@ function selectOwnRequests(
     .where('requests.customerId', '=', context.userId);
 }
 
+const requestsQuery = precompilePagedQuery(
+  (context: QueryContext<Pick<TabQuery, 'tab'>>) =>
+    selectOwnRequests(context).where(isInTab(context.tab, isOpenAt(context.now))),
+  { columns: ['requests.createdAt', 'requests.id'], direction: 'desc', getKey: getCreationKey },
+);
+
 export function listRequests(
   context: UserContext,
   { tab, cursor }: TabQuery,
 ): Promise<Page<OwnRequestRow>> {
-  const requests = selectOwnRequests(context);
-  const query = tab ? requests.where(selectListTab(isOpenAt(context.now)), '=', tab) : requests;
-  return fetchPage(query, cursor, {
-    columns: ['requests.createdAt', 'requests.id'],
-    direction: 'desc',
-    getKey: getCreationKey,
-  });
+  return requestsQuery.fetchPage({ ...context, tab }, cursor);
 }
 
-export async function getRequestDetail(
-  context: UserContext,
-  requestId: string,
-): Promise<Serializable<RequestDetail>> {
+const requestDetailQuery = precompileQuery((context: QueryContext<{ requestId: string }>) => {
+  const { requestId } = context;
   const worker = selectWorkerSummary(context, sql.ref('responses.workerId'));
   const responses = context.db
     .selectFrom('responses')
@@ -59,10 +58,19 @@ export async function getRequestDetail(
     .orderBy('id');
   const isEditable = sql<boolean>`
     ${isOpenAt(context.now)} and not exists (select from responses where request_id = ${requestId})`;
-  const request = await selectOwnRequests(context)
+  return selectOwnRequests(context)
     .select([isEditable.as('isEditable'), jsonArrayFrom(responses).as('responses')])
-    .where('requests.id', '=', requestId)
-    .executeTakeFirstOrThrow(createNotFoundError);
+    .where('requests.id', '=', requestId);
+});
+
+export async function getRequestDetail(
+  context: UserContext,
+  requestId: string,
+): Promise<Serializable<RequestDetail>> {
+  const request = await requestDetailQuery.executeTakeFirstOrThrow(
+    { ...context, requestId },
+    createNotFoundError,
+  );
   return {
     ...request,
     responses: request.responses.map((response) => applyRequestExpiry(response, request.status)),

@@ -9,10 +9,10 @@ import { sql } from 'kysely';
 import { v7 as createId } from 'uuid';
 
 import { recordAuditEntry } from '../core/auditLog';
-import type { UserContext } from '../core/context';
+import type { QueryContext, UserContext } from '../core/context';
 import { ApiError, createNotFoundError } from '../core/errors';
 import type { Row } from '../db/database';
-import { fetchPage, getCreationKey } from '../db/pagination';
+import { getCreationKey, precompilePagedQuery } from '../db/pagination';
 import { notifyUsers } from '../notifications/notify';
 import { publishOperatorQueueChange } from '../realtime/events';
 import { replacePhotos } from '../uploads/attachments';
@@ -32,16 +32,17 @@ function setCertificatePhoto(
   );
 }
 
+const certificatesQuery = precompilePagedQuery(
+  ({ db, userId }: QueryContext) =>
+    db.selectFrom('certificates').selectAll().where('workerId', '=', userId),
+  { columns: ['createdAt', 'id'], direction: 'desc', getKey: getCreationKey },
+);
+
 export function listCertificates(
-  { db, userId }: UserContext,
+  context: UserContext,
   { cursor }: PageQuery,
 ): Promise<Page<CertificateRow>> {
-  const query = db.selectFrom('certificates').selectAll().where('workerId', '=', userId);
-  return fetchPage(query, cursor, {
-    columns: ['createdAt', 'id'],
-    direction: 'desc',
-    getKey: getCreationKey,
-  });
+  return certificatesQuery.fetchPage(context, cursor);
 }
 
 export async function addCertificate(
@@ -76,21 +77,22 @@ export async function deleteCertificate(
   await publishOperatorQueueChange(context);
 }
 
+const certificateCasesQuery = precompilePagedQuery(
+  ({ db }: QueryContext) =>
+    db
+      .selectFrom('certificates')
+      .innerJoin('workerProfiles', 'workerProfiles.userId', 'certificates.workerId')
+      .selectAll('certificates')
+      .select('realName')
+      .where('status', '=', sql.lit('pending')),
+  { columns: ['createdAt', 'id'], direction: 'asc', getKey: getCreationKey },
+);
+
 export function listCertificateCases(
-  { db }: UserContext,
+  context: UserContext,
   { cursor }: PageQuery,
 ): Promise<Page<CertificateRow & { realName: string }>> {
-  const query = db
-    .selectFrom('certificates')
-    .innerJoin('workerProfiles', 'workerProfiles.userId', 'certificates.workerId')
-    .selectAll('certificates')
-    .select('realName')
-    .where('status', '=', sql.lit('pending'));
-  return fetchPage(query, cursor, {
-    columns: ['createdAt', 'id'],
-    direction: 'asc',
-    getKey: getCreationKey,
-  });
+  return certificateCasesQuery.fetchPage(context, cursor);
 }
 
 export async function decideCertificate(

@@ -9,11 +9,11 @@ import {
 import type { SelectQueryBuilder } from 'kysely';
 
 import { recordAuditEntry } from '../core/auditLog';
-import type { UserContext } from '../core/context';
+import type { QueryContext, UserContext } from '../core/context';
 import { selectDisplayName } from '../core/displayName';
 import { ApiError, createNotFoundError } from '../core/errors';
 import type { Row } from '../db/database';
-import { fetchPage } from '../db/pagination';
+import { precompilePagedQuery } from '../db/pagination';
 import type { Tables } from '../db/tables';
 import { notifyUsers } from '../notifications/notify';
 import { publishOperatorQueueChange } from '../realtime/events';
@@ -31,7 +31,7 @@ const DECISION_NOTIFICATIONS: Record<VerificationDecision, NotificationType> = {
 function selectWorkerCases({
   db,
   language,
-}: UserContext): SelectQueryBuilder<Tables, 'workerProfiles' | 'users', WorkerCaseRow> {
+}: QueryContext): SelectQueryBuilder<Tables, 'workerProfiles' | 'users', WorkerCaseRow> {
   return db
     .selectFrom('workerProfiles')
     .innerJoin('users', 'users.id', 'workerProfiles.userId')
@@ -46,15 +46,21 @@ export function getWorkerCase(context: UserContext, workerId: string): Promise<W
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
+const workerCasesQuery = precompilePagedQuery(
+  (context: QueryContext<Pick<WorkerCaseQuery, 'verification'>>) =>
+    selectWorkerCases(context).where('verification', '=', context.verification),
+  {
+    columns: ['submittedAt', 'userId'],
+    direction: 'asc',
+    getKey: (worker) => [worker.submittedAt, worker.userId],
+  },
+);
+
 export function listWorkerCases(
   context: UserContext,
   { verification, cursor }: WorkerCaseQuery,
 ): Promise<Page<WorkerCaseRow>> {
-  return fetchPage(selectWorkerCases(context).where('verification', '=', verification), cursor, {
-    columns: ['submittedAt', 'userId'],
-    direction: 'asc',
-    getKey: (worker) => [worker.submittedAt, worker.userId],
-  });
+  return workerCasesQuery.fetchPage({ ...context, verification }, cursor);
 }
 
 export async function decideVerification(

@@ -1,10 +1,11 @@
 import { getChinaDate, LIMITS, type WorkerDetail, type WorkerSummary } from '@jianglin/contract';
-import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
-import type { RequestContext, UserContext } from '../core/context';
+import type { QueryContext, UserContext } from '../core/context';
 import { selectDisplayName } from '../core/displayName';
 import { createNotFoundError } from '../core/errors';
+import { type Operand, precompileQuery } from '../db/precompiledQuery';
 import type { Tables } from '../db/tables';
 
 const KEPT_QUOTE_PERCENT = sql<number | null>`
@@ -12,8 +13,8 @@ const KEPT_QUOTE_PERCENT = sql<number | null>`
     then 100 * kept_quote_count / completed_job_count end`;
 
 export function selectWorkerSummary(
-  { db, language }: RequestContext,
-  workerId: string | Expression<string>,
+  { db, language }: QueryContext,
+  workerId: Operand<string>,
 ): SelectQueryBuilder<Tables, 'workerProfiles' | 'users', WorkerSummary> {
   return db
     .selectFrom('workerProfiles')
@@ -28,21 +29,27 @@ export function selectWorkerSummary(
     .where('userId', '=', workerId);
 }
 
-export function getWorkerDetail(context: UserContext, workerId: string): Promise<WorkerDetail> {
-  const { db, now, userId } = context;
-  const validCertificates = db
-    .selectFrom('certificates')
-    .select(({ fn }) => ['kind', fn.max('expiresOn').as('expiresOn')])
-    .where('workerId', '=', workerId)
-    .where('status', '=', 'verified')
-    .where('expiresOn', '>=', getChinaDate(now))
-    .groupBy('kind')
-    .orderBy('kind');
-  const isBlocked = sql<boolean>`exists (
+const workerDetailQuery = precompileQuery(
+  (context: QueryContext<{ workerId: string; today: string }>) => {
+    const { db, userId, workerId, today } = context;
+    const validCertificates = db
+      .selectFrom('certificates')
+      .select(({ fn }) => ['kind', fn.max('expiresOn').as('expiresOn')])
+      .where('workerId', '=', workerId)
+      .where('status', '=', 'verified')
+      .where('expiresOn', '>=', today)
+      .groupBy('kind')
+      .orderBy('kind');
+    const isBlocked = sql<boolean>`exists (
     select from blocks where blocker_id = ${userId} and blocked_id = ${workerId})`;
-  return selectWorkerSummary(context, workerId)
-    .select(['bio', 'ratingDistribution', isBlocked.as('isBlocked')])
-    .select(jsonArrayFrom(validCertificates).as('certificates'))
-    .where('deletedAt', 'is', null)
-    .executeTakeFirstOrThrow(createNotFoundError);
+    return selectWorkerSummary(context, workerId)
+      .select(['bio', 'ratingDistribution', isBlocked.as('isBlocked')])
+      .select(jsonArrayFrom(validCertificates).as('certificates'))
+      .where('deletedAt', 'is', null);
+  },
+);
+
+export function getWorkerDetail(context: UserContext, workerId: string): Promise<WorkerDetail> {
+  const input = { ...context, workerId, today: getChinaDate(context.now) };
+  return workerDetailQuery.executeTakeFirstOrThrow(input, createNotFoundError);
 }

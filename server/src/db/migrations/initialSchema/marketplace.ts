@@ -124,6 +124,7 @@ create table responses (
 );
 create index responses_request on responses (request_id);
 create index responses_worker on responses (worker_id, created_at, id);
+create index responses_active on responses (worker_id) where status = 'active';
 create unique index responses_one_per_worker on responses (request_id, worker_id) where is_latest;
 
 create table certificates (

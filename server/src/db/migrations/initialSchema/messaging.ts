@@ -43,6 +43,7 @@ create table notifications (
   created_at timestamptz not null,
   primary key (user_id, created_at, id)
 );
+create index notifications_unread on notifications (user_id, created_at) where read_at is null;
 create index notifications_outbox on notifications (due_at) where due_at is not null;
 create unique index notifications_one_per_job on notifications (request_id, user_id)
   where type in ('new_job', 'job_reposted');

@@ -27,7 +27,7 @@ create table orders (
   door_code_confirmed_at timestamptz
 );
 create index orders_customer on orders (customer_id);
-create index orders_worker on orders (worker_id);
+create index orders_worker on orders (worker_id, status);
 create index orders_deadline on orders (deadline_at) where deadline_at is not null;
 create index orders_reminder on orders (reminder_at) where reminder_at is not null;
 create index orders_disputes on orders (status_changed_at, id) where status = 'disputed';
