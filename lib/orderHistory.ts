@@ -1,4 +1,4 @@
-import type { Order, OrderChange, OrderEvent } from '@jianglin/contract';
+import type { Order, OrderActor, OrderChange, OrderEvent } from '@jianglin/contract';
 
 export type OrderHistoryEntry = { createdAt: string } & (
   | { kind: 'event'; event: OrderEvent }
@@ -21,6 +21,11 @@ export function listOrderHistory(order: Order): OrderHistoryEntry[] {
   return entries.sort(
     (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
   );
+}
+
+/** A party's own actions are worded in the second person. An operator's never are. */
+export function getActorKey(order: Order, actor: OrderActor): OrderActor | 'viewer' {
+  return actor === order.viewerRole && actor !== 'operator' ? 'viewer' : actor;
 }
 
 export function findOpenChange(order: Order): OrderChange | undefined {

@@ -58,7 +58,6 @@ export function DoorCodeSheet({ orderId, isOpen, onClose }: DoorCodeSheetProps):
         value={value}
         onChangeText={(text) => onChange(extractDigitCode(text, LIMITS.doorCodeLength))}
         error={fieldState.error?.message}
-        autoFocus
       />
     </Sheet>
   );

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useCloseChange } from '@/hooks/useOrders';
 import { playSuccessHaptic } from '@/lib/haptics';
+import { getActorKey } from '@/lib/orderHistory';
 import { useConfirmation } from '@/providers/DialogProvider';
 import { useToast } from '@/providers/ToastProvider';
 import { ActionRow } from './ActionRow';
@@ -29,7 +30,7 @@ export function OpenProposalCard({ order, change }: OpenProposalCardProps): Reac
   const { priceCny, previousPriceCny, photoUrl } = change;
   const params = { id: change.id };
   const isOwn = change.proposedBy === order.viewerRole;
-  const actor = t(`orders.actor.${isOwn ? 'viewer' : change.proposedBy}`);
+  const actor = t(`orders.actor.${getActorKey(order, change.proposedBy)}`);
   const terms = priceCny === null ? formatTimeWindow(change) : formatMoney(priceCny);
 
   function getComparison(): string {

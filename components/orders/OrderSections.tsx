@@ -48,6 +48,7 @@ export function OrderSections({ order }: { order: PartyOrder }): ReactNode {
         <CompletionPhotos order={order} />
         <CounterpartCard order={order} />
         {isCustomer ? <CustomerDoorCode order={order} /> : <WorkerDoorCode order={order} />}
+        <ProposalButtons order={order} />
       </View>
       {review && (
         <Section title={t('orders.detail.reviewTitle')}>
@@ -61,7 +62,6 @@ export function OrderSections({ order }: { order: PartyOrder }): ReactNode {
       </Section>
       <Section title={t('orders.price.title')}>
         <OrderPriceCard order={order} />
-        <ProposalButtons order={order} />
       </Section>
       <Section title={t('orders.timeline.title')}>
         <Card>

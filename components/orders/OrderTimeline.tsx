@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PhotoThumbnails } from '@/components/photos/PhotoThumbnails';
 import { Timeline, type TimelineStep } from '@/components/ui/Timeline';
 import { useFormat } from '@/hooks/useFormat';
-import { listOrderHistory, type OrderHistoryEntry } from '@/lib/orderHistory';
+import { getActorKey, listOrderHistory, type OrderHistoryEntry } from '@/lib/orderHistory';
 
 const PENDING_STEPS = {
   assigned: ['in_progress', 'awaiting_confirmation', 'completed'],
@@ -33,8 +33,7 @@ export function OrderTimeline({ order }: { order: Order }): ReactNode {
   const { formatDateTime, formatMoney, formatTimeWindow } = useFormat();
 
   function getActorName(actor: OrderActor): string {
-    const isViewer = actor === order.viewerRole && actor !== 'operator';
-    return t(`orders.actor.${isViewer ? 'viewer' : actor}`);
+    return t(`orders.actor.${getActorKey(order, actor)}`);
   }
 
   function createEventStep({ status, actor, reason, photoUrls }: OrderEvent): TimelineStep {

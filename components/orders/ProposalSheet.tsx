@@ -14,6 +14,7 @@ import { useContractForm } from '@/hooks/useContractForm';
 import { useDiscardConfirmation } from '@/hooks/useDiscardGuard';
 import { useFormat } from '@/hooks/useFormat';
 import { useProposeChange } from '@/hooks/useOrders';
+import { getFirstBookableDate } from '@/lib/calendar';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { useToast } from '@/providers/ToastProvider';
 import { getServerNow } from '@/services/serverClock';
@@ -46,7 +47,7 @@ export function ProposalSheet({ order, subject, isOpen, onClose }: ProposalSheet
   const form = useContractForm(SCHEMAS[subject], {
     priceCny: '',
     timePref: isPrice ? null : 'slot',
-    slotDate: null,
+    slotDate: isPrice ? null : getFirstBookableDate(getServerNow()),
     slotPart: null,
     reason: '',
     photoUrl: null,

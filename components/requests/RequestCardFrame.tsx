@@ -3,7 +3,9 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Photo } from '@/components/photos/Photo';
 import { TradeIcon } from '@/components/trades/TradeIcon';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -15,7 +17,7 @@ import { useTrade } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 
 interface RequestCardFrameProps {
-  request: Pick<Job, 'tradeId' | 'description' | 'createdAt'>;
+  request: Pick<Job, 'tradeId' | 'description' | 'photoUrls' | 'createdAt'>;
   statusChip: ReactNode;
   timeWindow: TimeWindow;
   place: string;
@@ -36,8 +38,10 @@ export function RequestCardFrame({
   priceText,
   onPress,
 }: RequestCardFrameProps): ReactNode {
+  const { t } = useTranslation();
   const { formatAge, formatTimeWindow } = useFormat();
   const trade = useTrade(request.tradeId);
+  const [photoUrl] = request.photoUrls;
   return (
     <Card onPress={onPress} className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -54,10 +58,19 @@ export function RequestCardFrame({
           </Text>
         </View>
       </View>
-      <View className="gap-1.5">
-        <Text numberOfLines={2}>{request.description}</Text>
-        <InfoRow icon={CalendarClock} text={formatTimeWindow(timeWindow)} />
-        <InfoRow icon={MapPin} text={place} numberOfLines={1} />
+      <View className="flex-row gap-3">
+        <View className="flex-1 gap-1.5">
+          <Text numberOfLines={2}>{request.description}</Text>
+          <InfoRow icon={CalendarClock} text={formatTimeWindow(timeWindow)} />
+          <InfoRow icon={MapPin} text={place} numberOfLines={1} />
+        </View>
+        {photoUrl ? (
+          <Photo
+            photo={photoUrl}
+            label={t('photos.photo', { position: 1 })}
+            className="size-16 rounded-xl"
+          />
+        ) : null}
       </View>
       <Divider />
       <View className="flex-row items-center gap-2">

@@ -2,7 +2,7 @@ import { LIMITS, type JobRequest } from '@jianglin/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestStatusChip } from '@/components/common/StatusChips';
-import { StatusPanel } from './StatusPanel';
+import { StatusCountdown, StatusPanel } from './StatusPanel';
 
 export function RequestStatusPanel({ request }: { request: JobRequest }): ReactNode {
   const { t } = useTranslation();
@@ -21,17 +21,19 @@ export function RequestStatusPanel({ request }: { request: JobRequest }): ReactN
     return t('requests.detail.noneNotified');
   }
 
-  const countdown = {
-    deadline: request.expiresAt,
-    getText: (duration: string) => t('requests.detail.expiresIn', { duration }),
-  };
   return (
     <StatusPanel
       statusChip={<RequestStatusChip status={status} responseCount={responseCount} />}
       headline={t(`requests.detail.headline.${stage}`, { name: order?.counterpartName })}
       paragraphs={[getExplanation()]}
-      countdown={status === 'open' ? countdown : undefined}
       isMuted={status === 'expired' || status === 'cancelled'}
-    />
+    >
+      {status === 'open' && (
+        <StatusCountdown
+          deadline={request.expiresAt}
+          getText={(duration) => t('requests.detail.expiresIn', { duration })}
+        />
+      )}
+    </StatusPanel>
   );
 }

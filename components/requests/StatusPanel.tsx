@@ -3,25 +3,33 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconComponent } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 
-interface CountdownProps {
+export function StatusFact({ icon, text }: { icon: IconComponent; text: string }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2 rounded-xl bg-sageDark/40 px-3 py-2">
+      <Icon icon={icon} size={16} color="white" />
+      <Text weight="medium" color="white" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+interface StatusCountdownProps {
   deadline: string;
   getText: (duration: string) => string;
 }
 
-function Countdown({ deadline, getText }: CountdownProps): ReactNode {
+export function StatusCountdown({ deadline, getText }: StatusCountdownProps): ReactNode {
   const { formatCountdown } = useFormat();
   const now = useNow();
   return (
-    <View className="mt-1 flex-row items-center gap-2 rounded-xl bg-sageDark/40 px-3 py-2">
-      <Icon icon={Hourglass} size={16} color="white" />
-      <Text role="timer" weight="medium" color="white" className="flex-1">
-        {getText(formatCountdown(deadline, now))}
-      </Text>
+    <View role="timer">
+      <StatusFact icon={Hourglass} text={getText(formatCountdown(deadline, now))} />
     </View>
   );
 }
@@ -31,9 +39,9 @@ interface StatusPanelProps {
   priceText?: string;
   headline: string;
   paragraphs: readonly string[];
-  countdown?: CountdownProps;
   /** Draws a plain card, for a request or an order that ended without the work being done. */
   isMuted: boolean;
+  children?: ReactNode;
 }
 
 export function StatusPanel({
@@ -41,8 +49,8 @@ export function StatusPanel({
   priceText,
   headline,
   paragraphs,
-  countdown,
   isMuted,
+  children,
 }: StatusPanelProps): ReactNode {
   const Panel = isMuted ? Card : Hero;
   const color = isMuted ? 'ink' : 'white';
@@ -64,7 +72,7 @@ export function StatusPanel({
           {paragraph}
         </Text>
       ))}
-      {countdown && <Countdown {...countdown} />}
+      {children}
     </Panel>
   );
 }

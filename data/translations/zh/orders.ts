@@ -48,7 +48,7 @@ export const orders = {
   },
   status: {
     customer: {
-      assigned: { headline: '等待师傅上门', next: '师傅已看到地址，可以联系师傅确认到达时间。' },
+      assigned: { headline: '等待师傅上门', next: '地址已发给师傅，可联系确认到达时间。' },
       in_progress: { headline: '师傅正在施工', next: '完工后会请您验收。任何加价都要您先同意。' },
       awaiting_confirmation: {
         headline: '师傅已完工，请验收',
@@ -56,12 +56,15 @@ export const orders = {
       },
       completed: { headline: '服务已完成', next: '费用请按约定价格和师傅直接结算。' },
       disputed: { headline: '客服正在处理', next: '订单不会自动完成，有结果会通知您。' },
-      cancelled: { headline: '订单已取消', next: '重新发布后，会先通知之前报过价的师傅。' },
+      cancelled: {
+        headline: '{{actor}}取消了订单',
+        next: '重新发布后，会先通知之前报过价的师傅。',
+      },
     },
     worker: {
       assigned: {
         headline: '客户选了您，请按时上门',
-        next: '到了先核对上门码，动手前点“开始施工”。',
+        next: '到了先核对上门码，再点“开始施工”。',
       },
       in_progress: { headline: '正在施工', next: '要加项加价，先发起改价，客户同意了再做。' },
       awaiting_confirmation: { headline: '等待客户验收', next: '已通知客户，客户确认后订单完成。' },
@@ -70,7 +73,7 @@ export const orders = {
         headline: '客户对完工有异议',
         next: '客服会查看聊天和照片，您可以在聊天里说明。',
       },
-      cancelled: { headline: '订单已取消', next: '这单不用再上门了。' },
+      cancelled: { headline: '{{actor}}取消了订单', next: '这单不用再上门了。' },
     },
     reason: '原因：{{reason}}',
   },
@@ -79,7 +82,7 @@ export const orders = {
     chat: '发消息',
     call: '打电话',
     relayHint: '电话经平台转接，双方号码保密。分机号 {{extension}}',
-    moreTrades: '另有 {{tradeCount}} 项',
+    moreTrades: '+{{tradeCount}}',
   },
   doorCode: {
     title: '上门码',
@@ -103,7 +106,7 @@ export const orders = {
     title: '价格与保修',
     agreed: '约定价格',
     final: '最终价格',
-    locked: '价格已锁定，一方提出、另一方同意才会更改。',
+    locked: '价格已锁定，双方都同意才能更改。',
     history: '价格记录',
     unchanged: '{{amount}}，与报价一致',
     warrantyEnds: '保修截止',
@@ -120,7 +123,6 @@ export const orders = {
       title: '提出新时间',
       current: '现在约定的是：{{terms}}，对方同意后才会更改。',
     },
-    oneAtATime: '页面顶部还有一个变更待确认，处理后才能再提。',
     newPrice: '新的总价',
     newTime: '新的上门时间',
     photo: '照片（选填）',
@@ -150,7 +152,7 @@ export const orders = {
     message: '拍几张完工照片，方便客户验收，有争议时也是凭证。',
     photos: '完工照片（选填）',
     finalPrice: '提交后价格定为 {{amount}}，不能再改。',
-    lapseWarning: '还有一个变更没有确认，现在提交完工，它会失效。',
+    lapseWarning: '还有一个改价或改时间的申请没确认，提交完工后会自动失效。',
     submit: '请客户验收',
   },
   complete: {

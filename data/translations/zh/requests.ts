@@ -60,7 +60,7 @@ export const requests = {
   },
   quotes: {
     title: '师傅报价（{{quoteCount}}）',
-    waiting: '报价会自动出现在这里，也会通知您，不用守着。',
+    waiting: '有师傅报价会通知您，不用守在这里。',
     cardLabel: '{{name}}的报价',
     sortLabel: '报价排序',
     sort: { price: '价格低', rating: '评分高', distance: '距离近' },
