@@ -14,7 +14,7 @@ export function QuoteBar({ form }: { form: QuoteForm }): ReactNode {
       name="quoteCny"
       label={t('worker.quote.price')}
       placeholder={t('worker.quote.pricePlaceholder')}
-      hint={isOnline ? undefined : t('common.offline.action')}
+      hint={t(isOnline ? 'worker.quote.priceHint' : 'common.offline.action')}
       prefix="¥"
       inputMode="numeric"
       action={

@@ -11,8 +11,8 @@ import { Section } from '@/components/ui/Section';
 import type { QuoteForm } from '@/hooks/useQuoteForm';
 import { BreakdownFields } from './BreakdownFields';
 
-const ARRIVAL_PRESETS_MINUTES = [30, 60, 120, 240, 1440];
-const WARRANTY_PRESETS_DAYS = [7, 30, 90, 180, 365];
+const ARRIVAL_PRESETS_MINUTES = [30, 60, 120, 1440];
+const WARRANTY_PRESETS_DAYS = [30, 90, 180, 365];
 
 interface PresetFieldProps {
   control: QuoteForm['control'];

@@ -113,6 +113,7 @@ export const worker: typeof zh = {
   quote: {
     price: 'Your quote',
     pricePlaceholder: 'Total',
+    priceHint: 'A price is enough. Scroll to add details',
     send: 'Send quote',
     sent: 'Quote sent',
     detailsTitle: 'Add details (optional)',

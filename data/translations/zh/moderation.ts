@@ -19,7 +19,7 @@ export const moderation = {
   block: {
     action: '拉黑这位师傅',
     confirmTitle: '拉黑{{name}}？',
-    effect: '以后不再为你们匹配，双方之间还没选定的报价会撤回。',
+    effect: '以后不再为你们匹配，未选定的报价会撤回。',
     confirm: '拉黑',
     notice: '您已拉黑这位师傅，不会再为你们匹配。',
     undo: '解除拉黑',
