@@ -1,8 +1,4 @@
-import {
-  NOTIFICATION_TYPES,
-  type InboxNotification,
-  type NotificationCategory,
-} from '@jianglin/contract';
+import type { InboxNotification, NotificationFilter } from '@jianglin/contract';
 import { useMemo, useState } from 'react';
 import { groupNotifications, type InboxNotice } from '@/lib/inboxNotices';
 import { useToast } from '@/providers/ToastProvider';
@@ -11,7 +7,7 @@ import { useOpenNotification } from './useOpenNotification';
 import { usePagedRouteQuery, type PagedQuery } from './usePagedRouteQuery';
 import { useRouteMutation, type RouteMutation } from './useRouteMutation';
 
-export type InboxFilter = 'all' | 'unread' | NotificationCategory;
+export type InboxFilter = 'all' | NotificationFilter;
 
 interface Inbox {
   query: PagedQuery<InboxNotification>;
@@ -19,11 +15,6 @@ interface Inbox {
   notices: InboxNotice[] | undefined;
   openNotice: (notice: InboxNotice) => void;
   dismissNotice: (notice: InboxNotice) => void;
-}
-
-function isIncluded({ type, readAt }: InboxNotification, filter: InboxFilter): boolean {
-  if (filter === 'unread') return readAt === null;
-  return filter === 'all' || NOTIFICATION_TYPES[type].category === filter;
 }
 
 function listIds({ notifications }: InboxNotice): string[] {
@@ -36,7 +27,9 @@ export function useMarkNotificationsRead(): RouteMutation<'markNotificationsRead
 
 export function useInbox(filter: InboxFilter): Inbox {
   const { showError } = useToast();
-  const query = usePagedRouteQuery('listNotifications', {});
+  const query = usePagedRouteQuery('listNotifications', {
+    query: filter === 'all' ? {} : { filter },
+  });
   const markRead = useMarkNotificationsRead();
   const dismiss = useRouteMutation('dismissNotifications', ['notifications']);
   const openNotification = useOpenNotification();
@@ -47,18 +40,16 @@ export function useInbox(filter: InboxFilter): Inbox {
   const notices = useMemo(
     () =>
       query.data &&
-      groupNotifications(
-        query.data.filter((item) => isIncluded(item, filter) && !dismissedIds.includes(item.id)),
-      ),
+      groupNotifications(query.data.filter((item) => !dismissedIds.includes(item.id))),
     [query.data, filter, dismissedIds],
   );
 
   function openNotice(notice: InboxNotice): void {
     const ids = listIds(notice);
-    const isBurst = ids.length > 1;
-    if (isBurst) markRead.mutate({ body: { ids } }, { onError: undefined });
-    if (isBurst && notice.latest.type === 'new_job') switchRole('worker');
-    else openNotification(notice.latest);
+    if (ids.length === 1) return openNotification(notice.latest);
+    // A burst opens the Job Feed, which is the worker's first tab.
+    markRead.mutate({ body: { ids } }, { onError: undefined });
+    switchRole('worker');
   }
 
   function dismissNotice(notice: InboxNotice): void {

@@ -7,16 +7,15 @@ const MAX_BURST_SIZE = 99;
 /** One card of the inbox. */
 export interface InboxNotice {
   latest: InboxNotification;
-  /** Newest first. More than one for a burst of new jobs, or of messages in one chat. */
+  /** Newest first. More than one for a burst of new jobs. */
   notifications: InboxNotification[];
 }
 
 function isPartOfBurst({ notifications }: InboxNotice, older: InboxNotification): boolean {
   const newer = notifications.at(-1);
   return (
-    (older.type === 'new_job' || older.type === 'chat_message') &&
-    older.type === newer?.type &&
-    older.orderId === newer.orderId &&
+    older.type === 'new_job' &&
+    newer?.type === 'new_job' &&
     notifications.length < MAX_BURST_SIZE &&
     Date.parse(newer.createdAt) - Date.parse(older.createdAt) <= MAX_BURST_GAP_MS &&
     getChinaDate(newer.createdAt) === getChinaDate(older.createdAt)

@@ -30,7 +30,12 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
       banner={canWrite && <ConnectionStrip isOutdated={syncError !== null && items.length > 0} />}
       footer={canWrite && <Composer orderId={orderId} order={order} />}
     >
-      <ConversationView orderId={orderId} conversation={conversation} counterpart={counterpart} />
+      <ConversationView
+        orderId={orderId}
+        conversation={conversation}
+        counterpart={counterpart}
+        counterpartReadSequence={order?.counterpartReadSequence ?? 0}
+      />
     </Screen>
   );
 }

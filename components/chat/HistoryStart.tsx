@@ -11,7 +11,7 @@ import { colors } from '@/lib/theme';
 /** What shows above the oldest loaded message. */
 export function HistoryStart({ conversation }: { conversation: LiveConversation }): ReactNode {
   const { t } = useTranslation();
-  const { messages, olderCursor, olderPageStatus, fetchOlderPage } = conversation;
+  const { messages, olderCursor, isFetchingOlderPage, fetchOlderPage } = conversation;
   const hasEarlierMessages = (messages[0]?.sequence ?? 1) > 1;
 
   function renderPagingStatus(): ReactNode {
@@ -22,20 +22,12 @@ export function HistoryStart({ conversation }: { conversation: LiveConversation 
         </Text>
       );
     }
-    if (olderPageStatus === 'failed') {
-      return (
-        <Button
-          label={t('chat.loadEarlier')}
-          variant="text"
-          size="small"
-          onPress={fetchOlderPage}
-        />
-      );
+    if (isFetchingOlderPage) {
+      return <ActivityIndicator aria-label={t('common.ui.loading')} color={colors.sage} />;
     }
+    // Scrolling loads pages by itself, except after a failure or when all messages fit the screen.
     return (
-      olderPageStatus === 'loading' && (
-        <ActivityIndicator aria-label={t('common.ui.loading')} color={colors.sage} />
-      )
+      <Button label={t('chat.loadEarlier')} variant="text" size="small" onPress={fetchOlderPage} />
     );
   }
 

@@ -9,7 +9,7 @@ import {
   getItemKey,
   getItemPhoto,
   isOutgoing,
-  isSameDay,
+  isDayStart,
   isSameRun,
   type ChatItem,
 } from '@/services/chat/chatItems';
@@ -31,13 +31,19 @@ interface MessageListProps {
   orderId: string;
   conversation: LiveConversation;
   counterpart: Order['customer'];
+  counterpartReadSequence: number;
 }
 
 function getItemType(item: ChatItem): string {
   return `${item.senderId}:${getItemPhoto(item) === null ? 'text' : 'photo'}`;
 }
 
-export function MessageList({ orderId, conversation, counterpart }: MessageListProps): ReactNode {
+export function MessageList({
+  orderId,
+  conversation,
+  counterpart,
+  counterpartReadSequence,
+}: MessageListProps): ReactNode {
   const { items, messages, syncedSequence, olderCursor, fetchOlderPage } = conversation;
   const userId = useMe().id;
   const listRef = useRef<FlashListRef<ChatItem>>(null);
@@ -86,7 +92,8 @@ export function MessageList({ orderId, conversation, counterpart }: MessageListP
       <MessageRow
         item={item}
         isOwn={item.senderId === userId}
-        isDayStart={!previousItem || !isSameDay(previousItem, item)}
+        isRead={!isOutgoing(item) && item.sequence <= counterpartReadSequence}
+        isDayStart={isDayStart(item, previousItem)}
         isRunStart={!previousItem || !isSameRun(previousItem, item)}
         isRunEnd={!nextItem || !isSameRun(item, nextItem)}
         counterpartName={counterpart.displayName}

@@ -1,11 +1,8 @@
 import { clsx } from 'clsx';
-import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { UserAvatar } from '@/components/photos/UserAvatar';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { isOutgoing, type ChatItem } from '@/services/chat/chatItems';
@@ -15,27 +12,34 @@ import { MessageBubble, type BubblePosition } from './MessageBubble';
 interface MessageRowProps extends BubblePosition {
   item: ChatItem;
   isDayStart: boolean;
+  /** The counterpart has read this message. */
+  isRead: boolean;
   counterpartName: string;
   counterpartAvatarUrl: string | null;
   onOpenPhoto: (photo: string) => void;
 }
 
-function RunFooter({ item, isOwn }: Pick<MessageRowProps, 'item' | 'isOwn'>): ReactNode {
+function RunFooter({
+  item,
+  isOwn,
+  isRead,
+}: Pick<MessageRowProps, 'item' | 'isOwn' | 'isRead'>): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const isQueued = isOutgoing(item);
   if (isQueued && item.errorCode !== null) {
     return <DeliveryFailure message={item} errorCode={item.errorCode} />;
   }
+  const storedStatus = isRead ? 'read' : 'sent';
   return (
-    <View
-      className={clsx('flex-row items-center gap-1 pb-1.5 pt-0.5', isOwn ? 'justify-end' : 'pl-10')}
-    >
+    <View className={clsx('flex-row gap-1.5 pb-1.5 pt-0.5', isOwn ? 'justify-end' : 'pl-10')}>
       <Text variant="caption" color="muted">
-        {isQueued ? t('chat.sending') : formatTime(item.createdAt)}
+        {formatTime(item.createdAt)}
       </Text>
       {isOwn && (
-        <Icon icon={isQueued ? Clock : Check} size={13} color={isQueued ? 'muted' : 'sage'} />
+        <Text variant="caption" weight="medium" color={isRead ? 'sage' : 'muted'}>
+          {t(`chat.status.${isQueued ? 'sending' : storedStatus}`)}
+        </Text>
       )}
     </View>
   );
@@ -44,6 +48,7 @@ function RunFooter({ item, isOwn }: Pick<MessageRowProps, 'item' | 'isOwn'>): Re
 export const MessageRow = memo(function MessageRow({
   item,
   isDayStart,
+  isRead,
   counterpartName,
   counterpartAvatarUrl,
   onOpenPhoto,
@@ -76,7 +81,7 @@ export const MessageRow = memo(function MessageRow({
           {...position}
         />
       </View>
-      {isRunEnd && <RunFooter item={item} isOwn={isOwn} />}
+      {isRunEnd && <RunFooter item={item} isOwn={isOwn} isRead={isRead} />}
     </View>
   );
 });

@@ -33,19 +33,12 @@ export const ThreadCard = memo(function ThreadCard({ thread }: { thread: ChatThr
     return lastMessage ? describeItem(lastMessage) : t('chat.threads.noMessages');
   }
 
-  const preview = getPreview();
-  const time = formatTimeOrDay(thread.updatedAt);
   const orderSummary = [trade?.name, t(`common.status.order.${thread.orderStatus}`)]
     .filter(Boolean)
     .join(' · ');
-  const title =
-    unreadCount > 0
-      ? t('common.withUnreadCount', { label: counterpartName, unreadCount })
-      : counterpartName;
 
   return (
     <Card
-      aria-label={[title, orderSummary, time, preview].join(', ')}
       onPress={() => navigation.navigate('Chat', { orderId })}
       className="flex-row items-center gap-3"
     >
@@ -56,7 +49,7 @@ export const ThreadCard = memo(function ThreadCard({ thread }: { thread: ChatThr
             {counterpartName}
           </Text>
           <Text variant="caption" color="muted">
-            {time}
+            {formatTimeOrDay(thread.updatedAt)}
           </Text>
         </View>
         <Text variant="caption" weight="medium" color="sage" numberOfLines={1}>
@@ -69,9 +62,13 @@ export const ThreadCard = memo(function ThreadCard({ thread }: { thread: ChatThr
             numberOfLines={1}
             className="flex-1"
           >
-            {preview}
+            {getPreview()}
           </Text>
-          <Badge count={unreadCount} />
+          {unreadCount > 0 && (
+            <View role="img" aria-label={t('chat.threads.unread', { unreadCount })}>
+              <Badge count={unreadCount} />
+            </View>
+          )}
         </View>
       </View>
     </Card>

@@ -33,12 +33,11 @@ function useNoticeText({ latest, notifications }: InboxNotice): { title: string;
   const tradeNames = new Set(
     notifications.flatMap(({ tradeId }) => findTrade(tradeId)?.name ?? []),
   );
-  const burstTitle =
-    latest.type === 'new_job'
-      ? t('common.push.newJobs', { jobCount: count })
-      : t('chat.newMessages', { count });
   return {
-    title: count > 1 ? burstTitle : NOTIFICATION_TYPES[latest.type].title[language],
+    title:
+      count > 1
+        ? t('common.push.newJobs', { jobCount: count })
+        : NOTIFICATION_TYPES[latest.type].title[language],
     detail: [...tradeNames].join(' · '),
   };
 }
@@ -72,9 +71,6 @@ export function NoticeRow({
           )}
         >
           <Touchable
-            aria-label={[isUnread && t('notifications.unreadMark'), title, detail, time]
-              .filter(Boolean)
-              .join(', ')}
             accessibilityActions={[{ name: 'dismiss', label: t('notifications.dismiss') }]}
             onAccessibilityAction={() => onDismiss(notice)}
             onPress={() => onOpen(notice)}
@@ -94,7 +90,13 @@ export function NoticeRow({
                 </Text>
               </View>
             </View>
-            {isUnread && !isManaging && <View className="size-2 rounded-full bg-error" />}
+            {isUnread && (
+              <View
+                role="img"
+                aria-label={t('notifications.unreadMark')}
+                className="size-2 rounded-full bg-error"
+              />
+            )}
           </Touchable>
           {isManaging && (
             <IconButton

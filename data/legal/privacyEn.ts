@@ -24,7 +24,7 @@ export const PRIVACY_EN: LegalText = {
       heading: 'What other users see',
       paragraphs: [
         "Before you choose, matching workers see your request's description, photos, time, budget, district and rough distance, but not its street address or coordinates. Keep private details out of the description and photos.",
-        "The worker you choose gets the full address until the order closes. Calls go through our relay, and we never give either party the other's number.",
+        "The worker you choose gets the full address until the order closes. Calls go through our relay, and we never give either party the other's number. In a chat, each can see whether the other has read a message.",
         "Other users see a worker's display name (by default a short form of the real name), photo, trades, bio, rating, job statistics, and the kinds and expiry dates of checked certificates. A review shows its author's display name. Photos of IDs and certificates are never shown to other users.",
       ],
     },
@@ -38,7 +38,7 @@ export const PRIVACY_EN: LegalText = {
     {
       heading: 'Providers who work for us',
       paragraphs: [
-        "Our SMS provider receives your number and sign-in code. The call relay receives both parties' numbers. Where push is in use, its provider receives your push token, the notification's title and the ids of its records, but no chat content. Hosting and storage providers keep our data and photos.",
+        "Our SMS provider receives your number and sign-in code. The call relay receives both parties' numbers. Where push is in use, its provider receives your push token, the notification's title and trade, and the ids of its records, but no chat content. Hosting and storage providers keep our data and photos.",
         "When a map is shown, your phone's map service (Apple or Google) learns the area on it. We do not sell personal information, and give it to nobody else unless the law requires it.",
       ],
     },

@@ -33,8 +33,14 @@ export function listChatItems(
   return [...messages, ...unstoredMessages];
 }
 
-export function isSameDay(earlier: ChatItem, later: ChatItem): boolean {
+function isSameDay(earlier: ChatItem, later: ChatItem): boolean {
   return getChinaDate(earlier.createdAt) === getChinaDate(later.createdAt);
+}
+
+/** False at an unloaded page's boundary: a date pill there would vanish and shift the list. */
+export function isDayStart(item: ChatItem, previousItem: ChatItem | undefined): boolean {
+  if (previousItem) return !isSameDay(previousItem, item);
+  return isOutgoing(item) || item.sequence === 1;
 }
 
 /** A run shows one time and one delivery status, under its last bubble. */

@@ -12,7 +12,7 @@ const CACHED_MESSAGE_COUNT = 5 * LIMITS.pageSize;
 export interface ConversationState extends MessageHistory {
   isSyncing: boolean;
   syncError: Error | null;
-  olderPageStatus: 'idle' | 'loading' | 'failed';
+  isFetchingOlderPage: boolean;
 }
 
 /** The stored messages of one order. */
@@ -30,7 +30,7 @@ const INITIAL_STATE: ConversationState = {
   olderCursor: null,
   isSyncing: false,
   syncError: null,
-  olderPageStatus: 'idle',
+  isFetchingOlderPage: false,
 };
 
 export function createConversation(
@@ -83,17 +83,14 @@ export function createConversation(
   }
 
   async function fetchOlderPage(): Promise<void> {
-    const { olderCursor, olderPageStatus } = getState();
-    if (olderCursor === null || olderPageStatus === 'loading') return;
-    updateState({ olderPageStatus: 'loading' });
-    try {
-      const page = await transport.fetchPage(orderId, olderCursor);
-      // If the history restarted meanwhile, this page no longer adjoins it.
-      if (getState().olderCursor === olderCursor) updateState(addOlderPage(getState(), page));
-      updateState({ olderPageStatus: 'idle' });
-    } catch {
-      updateState({ olderPageStatus: 'failed' });
-    }
+    const { olderCursor, isFetchingOlderPage } = getState();
+    if (olderCursor === null || isFetchingOlderPage) return;
+    updateState({ isFetchingOlderPage: true });
+    // A failure leaves `olderCursor` as it was, so the screen offers the same page again.
+    const page = await transport.fetchPage(orderId, olderCursor).catch(() => null);
+    // If the history restarted meanwhile, this page no longer adjoins it.
+    if (page && getState().olderCursor === olderCursor) updateState(addOlderPage(getState(), page));
+    updateState({ isFetchingOlderPage: false });
   }
 
   async function joinRoom(): Promise<void> {

@@ -25,16 +25,16 @@ export const notifications: typeof zh = {
   emptyFilter: { title: 'None of this kind', action: 'Show all' },
   settings: {
     title: 'Notification settings',
-    hint: 'A kind that you switch off stops alerting you, but still appears in Notifications. Verification and report results always alert.',
+    hint: 'What you switch off still appears in Notifications, without an alert. Verification and report results always alert.',
     categories: {
       newJobs: { title: 'New jobs nearby', description: 'In your trades and service area' },
       quotes: { title: 'Quotes', description: 'New, declined or expired' },
       orders: { title: 'Orders', description: 'Progress, changes and reviews' },
-      chat: { title: 'Chat messages', description: 'Text and photos sent to you' },
+      chat: { title: 'Chat messages', description: 'Text and photos' },
     },
     quietHours: {
       title: 'Quiet hours',
-      description: 'Silences new jobs only. Orders and messages still alert',
+      description: 'Silences new jobs only',
       startHour: 'From',
       endHour: 'Until',
       sameDay: 'Daily from {{start}} to {{end}}, China time',

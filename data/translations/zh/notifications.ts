@@ -29,7 +29,7 @@ export const notifications = {
     },
     quietHours: {
       title: '免打扰时段',
-      description: '只暂停新活儿提醒，订单和消息照常',
+      description: '这段时间不提醒新活儿',
       startHour: '开始',
       endHour: '结束',
       sameDay: '每天 {{start}} 至 {{end}}（北京时间）',
