@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
-import { buildBlock, buildPage, buildWorkerDetail, IDS } from '@/test/fakes/records';
+import { buildBlock, buildPage, buildReview, buildWorkerDetail, IDS } from '@/test/fakes/records';
 import { renderApp } from '@/test/fakes/renderApp';
 
 const path = `worker/${IDS.worker}`;
@@ -11,6 +11,14 @@ test('a worker with no ratings shows as New', async () => {
 
   expect(await screen.findByText('New')).toBeOnTheScreen();
   expect(screen.queryByText('0.0')).toBeNull();
+});
+
+test("a customer can flag other people's reviews, but not their own", async () => {
+  const reviews = [buildReview({ id: '1', isOwn: true }), buildReview({ id: '2', isOwn: false })];
+  const answers = { getWorker: buildWorkerDetail(), listWorkerReviews: buildPage(reviews) };
+  await renderApp({ path, answers });
+
+  expect(await screen.findAllByRole('button', { name: 'Flag this review' })).toHaveLength(1);
 });
 
 test('blocking a worker is confirmed first', async () => {

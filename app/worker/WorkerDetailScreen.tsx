@@ -1,4 +1,4 @@
-import type { WorkerDetail } from '@jianglin/contract';
+import type { Review, WorkerDetail } from '@jianglin/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,6 +23,11 @@ export function WorkerDetailScreen({ route, navigation }: ScreenProps<'WorkerDet
   const isOwnPage = useMe().id === userId;
   const workerQuery = useWorker(userId);
   const reviews = useWorkerReviews(userId);
+
+  function renderReview(review: Review): ReactNode {
+    if (isOwnPage) return <ReviewCard review={review} viewer="worker" />;
+    return <ReviewCard review={review} viewer={review.isOwn ? 'author' : 'visitor'} />;
+  }
 
   function renderHeaderAction(worker: WorkerDetail): ReactNode {
     if (worker.isBlocked) return <UnblockButton user={worker} />;
@@ -61,9 +66,7 @@ export function WorkerDetailScreen({ route, navigation }: ScreenProps<'WorkerDet
             query={reviews}
             header={<WorkerOverview worker={worker} />}
             getKey={(review) => review.id}
-            renderItem={(review) => (
-              <ReviewCard review={review} viewer={isOwnPage ? 'worker' : 'visitor'} />
-            )}
+            renderItem={renderReview}
             empty={
               <EmptyState
                 title={t('worker.page.noReviewsTitle')}

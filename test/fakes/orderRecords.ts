@@ -77,6 +77,7 @@ export const buildReview = createBuilder<Contract.Review>({
   orderId: IDS.order,
   tradeId: IDS.trade,
   authorName: 'Test Customer',
+  isOwn: true,
   rating: 4,
   comment: 'Quick and tidy.',
   reply: null,

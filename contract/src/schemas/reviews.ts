@@ -19,6 +19,8 @@ export const reviewSchema = z.object({
   orderId: idField,
   tradeId: idField,
   authorName: z.string(),
+  /** The caller wrote this review. */
+  isOwn: z.boolean(),
   rating: z.int(),
   comment: z.string().nullable(),
   reply: z.string().nullable(),

@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@jianglin/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { QueryContext, UserContext } from '../core/context';
 import { selectDisplayName } from '../core/displayName';
@@ -7,17 +7,19 @@ import type { Row } from '../db/database';
 import { getCreationKey, precompilePagedQuery } from '../db/pagination';
 import type { Tables } from '../db/tables';
 
-export type ReviewRow = Row<'reviews'> & { authorName: string };
+export type ReviewRow = Row<'reviews'> & { authorName: string; isOwn: boolean };
 
 export function selectReviews({
   db,
   language,
+  userId,
 }: QueryContext): SelectQueryBuilder<Tables, 'reviews' | 'users', ReviewRow> {
   return db
     .selectFrom('reviews')
     .innerJoin('users', 'users.id', 'reviews.authorId')
     .selectAll('reviews')
-    .select(selectDisplayName('users', language).as('authorName'));
+    .select(selectDisplayName('users', language).as('authorName'))
+    .select(sql<boolean>`reviews.author_id = ${userId}`.as('isOwn'));
 }
 
 const workerReviewsQuery = precompilePagedQuery(

@@ -85,6 +85,15 @@ describe('a review', () => {
     expect(items.map(({ rating }) => rating)).toEqual([1, 5, 5]);
   });
 
+  test('is marked as their own for its author only', async () => {
+    const { customer, worker, order } = await createOrder(server, { status: 'completed' });
+    await reviewOrder(customer, order.id, 5);
+    const request = { params: { userId: worker.id } };
+
+    expect((await customer.callRoute('listWorkerReviews', request)).items[0].isOwn).toBe(true);
+    expect((await worker.callRoute('listWorkerReviews', request)).items[0].isOwn).toBe(false);
+  });
+
   test('raises completedCount, while completed jobs count without it', async () => {
     const { customer, worker, order } = await createOrder(server, { status: 'completed' });
 
