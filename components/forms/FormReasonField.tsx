@@ -8,12 +8,19 @@ import { RadioGroup } from '@/components/ui/RadioGroup';
 import { TextField } from '@/components/ui/TextField';
 import type { FormFieldProps } from './FormTextField';
 
+interface ReasonOptions {
+  presets: readonly string[];
+  /** For a form that scrolls to the top of an invalid field. The rows can fill a small screen. */
+  isErrorAboveRows?: boolean;
+}
+
 /** Reason rows and a free-text choice. The field's value is the chosen or typed text. */
 export function FormReasonField<Values extends FieldValues, Output>({
   control,
   name,
   presets,
-}: FormFieldProps<Values, Output> & { presets: readonly string[] }): ReactNode {
+  isErrorAboveRows = false,
+}: FormFieldProps<Values, Output> & ReasonOptions): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
@@ -36,6 +43,7 @@ export function FormReasonField<Values extends FieldValues, Output>({
 
   return (
     <View className="gap-3">
+      {isErrorAboveRows && !isFreeText && <FieldError message={error} />}
       {presets.length > 0 && (
         <RadioGroup
           label={t('common.reason.label')}
@@ -56,7 +64,7 @@ export function FormReasonField<Values extends FieldValues, Output>({
           multiline
         />
       ) : (
-        <FieldError message={error} />
+        !isErrorAboveRows && <FieldError message={error} />
       )}
     </View>
   );

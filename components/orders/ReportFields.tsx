@@ -29,7 +29,9 @@ export function ReportFields({ order, onInvalidSection }: ReportFieldsProps): Re
       <Text color="slate">{t('orders.report.intro')}</Text>
     </>
   );
-  const reasonField = <FormReasonField control={control} name="reason" presets={presets} />;
+  const reasonField = (
+    <FormReasonField control={control} name="reason" presets={presets} isErrorAboveRows />
+  );
   const photoField = (
     <FormPhotoField
       control={control}

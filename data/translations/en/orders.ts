@@ -47,7 +47,7 @@ export const orders: typeof zh = {
     map: 'Job location',
     noExactPlace: 'The customer shared no map position. Go by the written address.',
     addressHidden: 'The street address is hidden now that the order has closed.',
-    autoCompleteIn: 'Completes automatically in {{duration}}',
+    autoCompleteIn: 'Auto-completes in {{duration}}',
     completionPhotos: 'The finished work',
     reviewTitle: 'Review',
     notYet: 'Not yet',
