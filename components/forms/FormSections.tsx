@@ -4,9 +4,19 @@ import { View } from 'react-native';
 
 type ViewRef = ComponentRef<typeof View>;
 
+/** How much of a tall section stays above its closing error message, in points. */
+const ERROR_CONTEXT_HEIGHT = 320;
+
+interface FormSection {
+  fieldNames: readonly string[];
+  content: ReactNode;
+  /** The section can be taller than the screen, and shows its error at the end. */
+  isTall?: boolean;
+}
+
 interface FormSectionsProps {
-  sections: readonly { fieldNames: readonly string[]; content: ReactNode }[];
-  /** Called after a failed submit, with the offset of the first section that has an error. */
+  sections: readonly FormSection[];
+  /** Called after a failed submit, with the scroll offset that shows the first error. */
   onInvalidSection: (offsetY: number) => void;
 }
 
@@ -19,8 +29,8 @@ export function FormSections({ sections, onInvalidSection }: FormSectionsProps):
   const reportInvalidSection = useEffectEvent(() => {
     const index = sections.findIndex(({ fieldNames }) => fieldNames.some((name) => errors[name]));
     if (index === -1 || !containerRef.current) return;
-    sectionRefs.current[index]?.measureLayout(containerRef.current, (_left, top) =>
-      onInvalidSection(top),
+    sectionRefs.current[index]?.measureLayout(containerRef.current, (_left, top, _width, height) =>
+      onInvalidSection(sections[index]?.isTall ? top + height - ERROR_CONTEXT_HEIGHT : top),
     );
   });
   useEffect(() => {

@@ -16,6 +16,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useFormat } from '@/hooks/useFormat';
 import type { AddressMode, RequestFormState } from '@/hooks/useRequestForm';
 import { EMPTY_ADDRESS, findSavedAddress, type Address } from '@/lib/address';
+import { useUiSettings } from '@/lib/uiSettings';
 
 export const ADDRESS_FIELD_NAMES = ['district', 'lat', 'lng', 'addressLine'] as const;
 
@@ -32,6 +33,7 @@ export function AddressSection({
 }: AddressSectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistrict } = useFormat();
+  const { isLargeText } = useUiSettings();
   const { setValue, clearErrors } = useFormContext<Address>();
   const [addressLine, district] = useWatch<Address, ['addressLine', 'district']>({
     name: ['addressLine', 'district'],
@@ -49,7 +51,7 @@ export function AddressSection({
   const savedAddressCard = (
     <Field label={t('customer.address.label')} isRequired hint={t('customer.address.privacy')}>
       <Card variant="tint" className="flex-row items-center gap-3">
-        <IconWell icon={MapPin} size={32} tone="white" shape="circle" />
+        {!isLargeText && <IconWell icon={MapPin} size={32} tone="white" shape="circle" />}
         <RowText
           title={addressLine}
           description={[selectedAddress?.label, formatDistrict(district)]

@@ -68,6 +68,7 @@ export function RequestForm({
             { fieldNames: ADDRESS_FIELD_NAMES, content: <AddressSection {...state} /> },
             {
               fieldNames: ['slotDate', 'slotPart'],
+              isTall: true,
               content: <FormTimeWindowField label={t('customer.post.time')} />,
             },
             { fieldNames: ['budgetCny'], content: <BudgetSection /> },

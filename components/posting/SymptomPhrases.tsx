@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +14,9 @@ export function SymptomPhrases({ phrases }: { phrases: readonly string[] }): Rea
   const { language } = usePreferences();
   const { setValue, getFieldState } = useFormContext<RequestValues>();
   const description = useWatch<RequestValues, 'description'>({ name: 'description' });
+  // In a copy, an edit or a resumed draft, the chips would push the existing text out of view.
+  const [wasOpenedBlank] = useState(description === '');
+  if (!wasOpenedBlank) return null;
 
   function togglePhrase(phrase: string): void {
     const editText = description.includes(phrase) ? removePhrase : appendPhrase;

@@ -14,7 +14,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetList } from '@/components/ui/SheetList';
 import { Text } from '@/components/ui/Text';
-import { useCatalogue } from '@/hooks/useCatalogue';
+import { useCatalogue, useTrade } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import { searchTrades } from '@/lib/search/tradeSearch';
 import { GroupIcon } from './TradeIcon';
@@ -41,6 +41,10 @@ function TradeOptions({
     [catalogue, query],
   );
   const isMultiple = maxCount > 1;
+  // A changed trade is usually in the same group, so that group is listed first.
+  const [initialTradeId] = useState(isMultiple ? undefined : selectedIds[0]);
+  const initialGroup = useTrade(initialTradeId)?.group;
+  const otherGroups = catalogue.groups.filter(({ id }) => id !== initialGroup?.id);
 
   function renderTrade(tradeId: string): ReactElement {
     const isSelected = selectedIds.includes(tradeId);
@@ -97,7 +101,7 @@ function TradeOptions({
         />
       ) : (
         <SheetList
-          data={catalogue.groups}
+          data={initialGroup ? [initialGroup, ...otherGroups] : otherGroups}
           keyExtractor={(group) => group.id}
           renderItem={({ item }) => renderGroup(item)}
           ItemSeparatorComponent={Divider}

@@ -2,7 +2,7 @@ import type { trades as zh } from '../zh/trades';
 
 export const trades: typeof zh = {
   search: 'Search services',
-  searchPlaceholder: 'Leak, no power, locked out…',
+  searchPlaceholder: 'Leak, lock, wiring…',
   noMatch: 'No service matches that. Pick the closest group and describe the job.',
   serviceCount_one: '{{count}} service',
   serviceCount_other: '{{count}} services',

@@ -38,7 +38,7 @@ export const customer = {
     chooseTrade: '选择服务项目',
     phrases: '常见情况，点选即可填入',
     description: '需求描述',
-    descriptionPlaceholder: '哪里出了什么问题？写得越清楚，报价越准',
+    descriptionPlaceholder: '写得越清楚，师傅报价越准',
     descriptionHint: '至少 {{minLength}} 个字',
     photos: '现场照片（选填）',
     photosHint: '附近的师傅都能看到，别拍到门牌号',
