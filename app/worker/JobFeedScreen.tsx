@@ -68,14 +68,13 @@ function ActiveFeed({ profile }: { profile: WorkerProfile }): ReactNode {
 function PausedFeed({ profile }: { profile: WorkerProfile }): ReactNode {
   const { t } = useTranslation();
   return (
-    <AppScreen isTab header={<FeedHeader />}>
+    <AppScreen isTab header={<FeedHeader />} footer={<ResumeButton />} contentClassName="px-4 pt-3">
       <FeedHero profile={profile} heading={t('worker.feed.pausedHeading')} />
       <EmptyState
         icon={Coffee}
         title={t('worker.feed.pausedTitle')}
         message={t('worker.feed.pausedMessage')}
       />
-      <ResumeButton />
     </AppScreen>
   );
 }

@@ -5,13 +5,12 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Photo } from '@/components/photos/Photo';
-import { TradeIcon } from '@/components/trades/TradeIcon';
+import { RequestCardHeader } from '@/components/requests/RequestCardHeader';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useTrade } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 
 interface FeedCardProps {
@@ -22,26 +21,15 @@ interface FeedCardProps {
 
 export const FeedCard = memo(function FeedCard({ job, quoteCny }: FeedCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatAge, formatDistance, formatDistrict, formatMoney, formatTimeWindow } = useFormat();
+  const { formatDistance, formatDistrict, formatMoney, formatTimeWindow } = useFormat();
   const navigation = useAppNavigation();
-  const trade = useTrade(job.tradeId);
   const [firstPhoto] = job.photoUrls;
   return (
     <Card onPress={() => navigation.navigate('JobDetail', { requestId: job.id })} className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <TradeIcon tradeId={job.tradeId} />
-        <View className="flex-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text variant="subheading" className="shrink">
-              {trade?.name}
-            </Text>
-            <Chip label={formatDistance(job.distanceKm, job.isApproximate)} tone="sage" />
-          </View>
-          <Text variant="caption" color="muted">
-            {[trade?.groupName, formatAge(job.createdAt)].filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-      </View>
+      <RequestCardHeader
+        request={job}
+        chip={<Chip label={formatDistance(job.distanceKm, job.isApproximate)} tone="sage" />}
+      />
       <View className="flex-row gap-3">
         <View className="flex-1 gap-1.5">
           <Text numberOfLines={2}>{job.description}</Text>

@@ -24,7 +24,7 @@ export function BlockWorkerButton({ worker }: { worker: WorkerSummary }): ReactN
     <ActionButton
       label={t('moderation.block.confirm')}
       aria-label={t('moderation.block.action')}
-      variant="text"
+      variant="destructiveText"
       size="small"
       hasOfflineMessage={false}
       isBusy={blockUser.isPending}

@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { VerificationChip } from '@/components/common/StatusChips';
 import { UserAvatar } from '@/components/photos/UserAvatar';
+import { GroupIcon } from '@/components/trades/TradeIcon';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Statistics } from '@/components/ui/Statistics';
 import { Text } from '@/components/ui/Text';
-import { useTradeLookup } from '@/hooks/useCatalogue';
+import { useCatalogue } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import { RatingSpread } from './RatingSpread';
 
@@ -50,21 +50,37 @@ function ReputationCard({ worker }: { worker: WorkerDetail }): ReactNode {
   );
 }
 
+function TradesByGroup({ tradeIds }: { tradeIds: readonly string[] }): ReactNode {
+  const { formatName } = useFormat();
+  const groups = useCatalogue().data?.groups ?? [];
+  return groups.map((group) => {
+    const trades = [...group.trades, ...group.inactiveTrades].filter(({ id }) =>
+      tradeIds.includes(id),
+    );
+    if (trades.length === 0) return null;
+    return (
+      <View key={group.id} className="flex-row items-center gap-3">
+        <GroupIcon groupKey={group.key} />
+        <View className="flex-1">
+          <Text variant="caption" color="muted">
+            {formatName(group)}
+          </Text>
+          <Text weight="medium">{trades.map(formatName).join(' · ')}</Text>
+        </View>
+      </View>
+    );
+  });
+}
+
 /** Everything on a worker's page above the list of reviews. */
 export function WorkerOverview({ worker }: { worker: WorkerDetail }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const findTrade = useTradeLookup();
-  const trades = worker.tradeIds.flatMap((tradeId) => findTrade(tradeId) ?? []);
   return (
     <View className="gap-6">
       <ReputationCard worker={worker} />
       <Section title={t('worker.page.trades')}>
-        <View className="flex-row flex-wrap gap-2">
-          {trades.map(({ trade, fullName }) => (
-            <Chip key={trade.id} label={fullName} tone="tint" />
-          ))}
-        </View>
+        <TradesByGroup tradeIds={worker.tradeIds} />
       </Section>
       {worker.bio ? (
         <Section title={t('worker.page.bio')}>

@@ -25,7 +25,7 @@ export const worker = {
     idPhoto: '身份证人像面',
     idPhotoHint: '四个角拍全，字要清楚，不要反光',
     idPhotoLocked: '先勾选上面的同意，再拍照',
-    identityWarning: '改了姓名或身份证照片要重新审核，审核期间不能接新活儿。',
+    identityWarning: '改了姓名或身份证照片要重新审核：已报的价会撤回，通过前不能接新活儿。',
     identityConfirmTitle: '提交并重新审核？',
     serviceSection: '接单范围',
     trades: '会做的活儿',
@@ -49,7 +49,7 @@ export const worker = {
   verification: {
     missing: {
       title: '先入驻，再接活儿',
-      message: '准备好身份证，填上会做的活儿和接单范围就行。',
+      message: '备好身份证，选上会做的活儿就行。',
       action: '去填资料',
     },
     pending: {
