@@ -5,6 +5,8 @@ import { RowError } from './failedRows';
 
 /** More failures than this in one run mean an outage rather than bad rows, so the run ends. */
 const MAX_FAILED_ROW_COUNT = 100;
+/** Tasks that polled at the same moment would take most of the database pool from requests. */
+const STAGGER_MS = 125;
 
 export interface Task {
   name: string;
@@ -28,6 +30,7 @@ export function startScheduler(
 ): Scheduler {
   const activeRuns = new Map<Task, Promise<void>>();
   const requestedTasks = new Set<Task>();
+  const timers: NodeJS.Timeout[] = [];
   let isStopped = false;
 
   async function drainTask(task: Task): Promise<void> {
@@ -55,7 +58,11 @@ export function startScheduler(
     await activeRuns.get(task);
   }
 
-  const timers = tasks.map((task) => setInterval(runTask, task.intervalMs, task));
+  function startInterval(task: Task): void {
+    timers.push(setInterval(runTask, task.intervalMs, task));
+  }
+
+  tasks.forEach((task, index) => timers.push(setTimeout(startInterval, index * STAGGER_MS, task)));
 
   return {
     wakeTask: (name) => tasks.filter((task) => task.name === name).forEach(runTask),

@@ -17,7 +17,7 @@ const SEEDS = Array.from(
 
 test.for(SEEDS)(
   'the server agrees with the model after each random action and clock jump (seed %i)',
-  { timeout: 600_000 },
+  { timeout: STEP_COUNT * 1000 },
   async (seed) => {
     const server = await startTestServer();
     onTestFinished(server.stop);
