@@ -1,5 +1,3 @@
-import { availableParallelism } from 'node:os';
-
 import { defineConfig } from 'vitest/config';
 
 /** Needs rclone, so it is a project of its own, outside `npm test`. */
@@ -15,8 +13,6 @@ const serverTestOptions = {
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
-    // A file can hold 30 database connections, and PostgreSQL allows 100 by default.
-    maxWorkers: Math.min(availableParallelism(), 3),
     projects: [
       { extends: true, test: { name: 'unit', include: ['test/{contract,lib}/**/*.test.ts'] } },
       {
