@@ -6,15 +6,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Photo } from '@/components/photos/Photo';
-import { TradeIcon } from '@/components/trades/TradeIcon';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { Text } from '@/components/ui/Text';
-import { useTrade } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
+import { RequestCardHeader } from './RequestCardHeader';
 
 interface RequestCardFrameProps {
   request: Pick<Job, 'tradeId' | 'description' | 'photoUrls' | 'createdAt'>;
@@ -39,25 +38,11 @@ export function RequestCardFrame({
   onPress,
 }: RequestCardFrameProps): ReactNode {
   const { t } = useTranslation();
-  const { formatAge, formatTimeWindow } = useFormat();
-  const trade = useTrade(request.tradeId);
+  const { formatTimeWindow } = useFormat();
   const [photoUrl] = request.photoUrls;
   return (
     <Card onPress={onPress} className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <TradeIcon tradeId={request.tradeId} />
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
-            <Text variant="subheading" className="shrink">
-              {trade?.name}
-            </Text>
-            {statusChip}
-          </View>
-          <Text variant="caption" color="muted">
-            {[trade?.groupName, formatAge(request.createdAt)].filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-      </View>
+      <RequestCardHeader request={request} chip={statusChip} />
       <View className="flex-row gap-3">
         <View className="flex-1 gap-1.5">
           <Text numberOfLines={2}>{request.description}</Text>

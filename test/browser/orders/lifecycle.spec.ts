@@ -8,7 +8,12 @@ import {
 import { HOUR_SECONDS } from '../../support/clockControl';
 import { expect, test } from '../support/fixtures';
 import { takePhoto } from '../worker/takePhoto';
-import { getTimelineStep, openOrderPages, pressDialogButton } from './orderPages';
+import {
+  getTimelineStep,
+  openOrderPages,
+  pressDialogButton,
+  waitForPushRegistration,
+} from './orderPages';
 
 test('both parties follow an order live from assigned to confirmed', async ({
   server,
@@ -79,6 +84,7 @@ test('a cancelled order is republished in one tap, which tells the earlier quote
   await submitQuote(earlierQuoter, request.id);
   const order = await chooseQuote(customer, response.id);
   const quoterPage = await openApp({ account: earlierQuoter });
+  await waitForPushRegistration(server, earlierQuoter);
   const page = await openApp({ account: customer, path: `order/${order.id}` });
 
   await page.getByRole('button', { name: 'Cancel order' }).click();

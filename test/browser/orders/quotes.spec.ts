@@ -9,7 +9,7 @@ import {
 } from '../../support/builders';
 import type { TestServer } from '../../support/testServer';
 import { expect, test } from '../support/fixtures';
-import { pressDialogButton } from './orderPages';
+import { pressDialogButton, waitForPushRegistration } from './orderPages';
 
 async function createNamedWorker(server: TestServer, displayName: string, distanceKm = 1) {
   const worker = await createVerifiedWorker(server, {
@@ -29,6 +29,7 @@ test('acceptance check 6: choosing a quote creates the order and declines the ot
   const request = await publishRequest(server, customer);
   await submitQuote(declinedWorker, request.id, { quoteCny: 220 });
   const declinedPage = await openApp({ account: declinedWorker });
+  await waitForPushRegistration(server, declinedWorker);
   const page = await openApp({ account: customer, path: `request/${request.id}` });
   await expect(page.getByRole('heading', { name: 'Quotes (1)' })).toBeVisible();
   await submitQuote(chosenWorker, request.id, { quoteCny: 180 });
