@@ -92,11 +92,12 @@ type JobListContext = QueryContext<Pick<TabQuery, 'tab'>>;
 
 /** The active tab rarely fills a page, so without this bound it would scan every past quote. */
 function selectOldestQuoteTime({ tab, userId }: JobListContext): RawBuilder<Date> {
+  const activeStatuses = sql.join(ACTIVE_ORDER_STATUSES.map((status) => sql.lit(status)));
   return sql`(select case when ${tab} = 'active' then (
     select min(created_at) from (
       select created_at from responses where worker_id = ${userId} and status = 'active'
       union all select (select created_at from responses where id = response_id) from orders
-        where worker_id = ${userId} and status = any(${ACTIVE_ORDER_STATUSES})) as active_quotes
+        where worker_id = ${userId} and status in (${activeStatuses})) as active_quotes
     ) else '-infinity' end)`;
 }
 
