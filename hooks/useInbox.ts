@@ -41,7 +41,7 @@ export function useInbox(filter: InboxFilter): Inbox {
     () =>
       query.data &&
       groupNotifications(query.data.filter((item) => !dismissedIds.includes(item.id))),
-    [query.data, filter, dismissedIds],
+    [query.data, dismissedIds],
   );
 
   function openNotice(notice: InboxNotice): void {
