@@ -35,7 +35,6 @@ function renderTab(item: TabBarItem): ReactNode {
     >
       <View aria-hidden className="w-full items-center">
         {item.renderIcon({ color: colors[color], size: 24 })}
-        <Badge count={item.badgeCount ?? 0} className="absolute -top-1.5 left-1/2" />
       </View>
       <Text
         variant="caption"
@@ -46,6 +45,7 @@ function renderTab(item: TabBarItem): ReactNode {
       >
         {item.label}
       </Text>
+      <Badge count={item.badgeCount ?? 0} className="absolute left-1/2 top-0.5" />
     </Touchable>
   );
 }
