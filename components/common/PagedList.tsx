@@ -73,6 +73,8 @@ export function PagedList<Item>({
       )}
       contentContainerStyle={CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
+      // Lets a hardware keyboard scroll content that has no control in it.
+      tabIndex={0}
       // The default would keep a new first row hidden above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing && isOnline}

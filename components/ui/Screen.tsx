@@ -70,6 +70,8 @@ export function Screen({
             ref={scrollRef}
             bottomOffset={CARET_CLEARANCE + (footer ? footerHeight : 0)}
             keyboardShouldPersistTaps="handled"
+            // Lets a hardware keyboard scroll content that has no control in it.
+            tabIndex={0}
             refreshControl={refreshControl}
             contentContainerStyle={{ flexGrow: 1 }}
           >
