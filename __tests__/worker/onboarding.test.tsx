@@ -63,6 +63,7 @@ test('a verified worker must confirm a new name, which returns them to pending',
   const { api } = await renderForm(buildWorkerProfile());
 
   await fireEvent.changeText(screen.getByLabelText('Real name'), 'Another Name');
+  expect(screen.getByText(/must be verified again/)).toBeOnTheScreen();
   await pressButton('Save');
   await screen.findByText('Verify your identity again?');
   expect(api.getCalls('saveWorkerProfile')).toEqual([]);

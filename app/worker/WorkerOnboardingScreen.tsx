@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppScreen } from '@/components/common/AppScreen';
-import { IdentityWarning } from '@/components/onboarding/IdentityWarning';
 import { ProfileFields } from '@/components/onboarding/ProfileFields';
 import { Banner } from '@/components/ui/Banner';
 import { DetailSkeleton } from '@/components/ui/DetailSkeleton';
@@ -35,7 +34,6 @@ function ProfileForm({ title, draft }: ProfileFormProps): ReactNode {
       <AppScreen
         title={title}
         scrollRef={scrollRef}
-        banner={<IdentityWarning />}
         footer={
           <ActionButton
             label={getSubmitLabel()}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QuoteTerms } from '@/components/quotes/QuoteTerms';
+import { StatusPanel } from '@/components/requests/StatusPanel';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
@@ -17,23 +18,16 @@ export function SentQuote({ job }: { job: JobDetail }): ReactNode {
   const outcome = job.order ? 'chosen' : job.status;
   return (
     <View className="gap-3">
-      <View aria-live="polite">
-        <Text role="heading" aria-level={2} variant="title">
-          {t(`worker.job.outcome.${outcome}.title`)}
-        </Text>
-        <Text color="slate">{t(`worker.job.outcome.${outcome}.message`)}</Text>
-      </View>
-      <Card
-        aria-label={t('worker.quote.price')}
-        variant={outcome === 'open' || outcome === 'chosen' ? 'tint' : 'plain'}
-        className="gap-2"
-      >
+      <StatusPanel
+        statusChip={<QuoteStatusChip requestStatus={job.status} response={response} />}
+        headline={t(`worker.job.outcome.${outcome}.title`)}
+        paragraphs={[t(`worker.job.outcome.${outcome}.message`)]}
+        isMuted={outcome !== 'open' && outcome !== 'chosen'}
+      />
+      <Card aria-label={t('worker.quote.price')} className="gap-2">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <View>
-            <Text color="slate">{t('worker.quote.price')}</Text>
-            <Text variant="headline">{formatMoney(response.quoteCny)}</Text>
-          </View>
-          <QuoteStatusChip requestStatus={job.status} response={response} />
+          <Text variant="subheading">{t('worker.quote.price')}</Text>
+          <Text variant="headline">{formatMoney(response.quoteCny)}</Text>
         </View>
         <QuoteTerms response={response} />
       </Card>

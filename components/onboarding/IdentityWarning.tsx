@@ -11,5 +11,5 @@ export function IdentityWarning(): ReactNode {
   const { control } = useFormContext<ProfileValues>();
   const [realName, idPhotoUrl] = useWatch({ control, name: ['realName', 'idPhotoUrl'] });
   if (!needsNewVerification(user, { realName, idPhotoUrl })) return null;
-  return <Banner tone="warning" message={t('worker.onboarding.identityWarning')} isFullWidth />;
+  return <Banner tone="warning" message={t('worker.onboarding.identityWarning')} />;
 }

@@ -9,6 +9,7 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { Section } from '@/components/ui/Section';
 import { useMe } from '@/hooks/useMe';
 import type { ProfileValues } from '@/lib/workerProfileForm';
+import { IdentityWarning } from './IdentityWarning';
 import { IdPhotoFields } from './IdPhotoFields';
 import { BaseField, RadiusField } from './ServiceAreaFields';
 import { TradesField } from './TradesField';
@@ -26,6 +27,7 @@ function RealNameField(): ReactNode {
         autoComplete="name"
         isRequired
       />
+      <IdentityWarning />
     </Section>
   );
 }

@@ -93,7 +93,7 @@ export const worker = {
     findOthers: '看看别的活儿',
     openOrder: '查看订单',
     outcome: {
-      open: { title: '等客户选师傅', message: '客户选了您会马上通知。想改价，先撤回再重新报。' },
+      open: { title: '等客户选师傅', message: '选中会马上通知您。想改价，先撤回再报。' },
       chosen: { title: '客户选了您', message: '联系客户、查看进度，都在订单里。' },
       assigned: { title: '客户选了别的师傅', message: '这次不用上门了。' },
       cancelled: { title: '客户取消了需求', message: '这次不用上门了。' },
