@@ -1,4 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { Role } from '@jianglin/contract';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
@@ -8,14 +8,14 @@ import { useBadges } from '@/hooks/useBadges';
 import { ROLE_TABS } from '@/lib/navigation';
 
 const TAB_ICONS = {
-  Home: 'home',
-  MyRequests: 'document-text',
+  Home: 'home-variant',
+  MyRequests: 'clipboard-text',
   JobFeed: 'compass',
   MyJobs: 'briefcase',
-  OperatorQueue: 'file-tray-full',
-  CatalogueEditor: 'grid',
-  Messages: 'chatbubble-ellipses',
-  Profile: 'person',
+  OperatorQueue: 'inbox-full',
+  CatalogueEditor: 'view-grid',
+  Messages: 'chat-processing',
+  Profile: 'account',
 } as const;
 
 export function RoleTabBar({
@@ -45,7 +45,7 @@ export function RoleTabBar({
           isActive,
           badgeCount: unreadCount,
           renderIcon: (iconProps) => (
-            <Ionicons name={isActive ? icon : `${icon}-outline`} {...iconProps} />
+            <MaterialCommunityIcons name={isActive ? icon : `${icon}-outline`} {...iconProps} />
           ),
           onPress: () => navigation.navigate(name),
         };

@@ -1,4 +1,4 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import { IconWell } from '@/components/ui/IconWell';
 import { getGroupIcon, getTradeIcon } from '@/data/trades/tradeContent';
@@ -21,7 +21,7 @@ function GlyphWell({
   return (
     <IconWell size={size} tone={tone}>
       {name && (
-        <MaterialIcons
+        <MaterialCommunityIcons
           name={name}
           size={Math.round(size * GLYPH_SCALE)}
           color={colors[tones[tone].text]}

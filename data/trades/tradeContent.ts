@@ -5,7 +5,7 @@ import type { GroupContent, Hazard, TradeContent, TradeIconName } from './types'
 
 /** For a group that the server added after this release of the app. */
 const UNKNOWN_GROUP: GroupContent = {
-  icon: 'handyman',
+  icon: 'tools',
   hazard: null,
   keywords: { zh: '', en: '' },
   symptoms: [],

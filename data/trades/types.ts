@@ -1,7 +1,7 @@
-import type MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { LocalizedText } from '@jianglin/contract';
 
-export type TradeIconName = keyof typeof MaterialIcons.glyphMap;
+export type TradeIconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 /** Selects the safety card that is shown with a request. */
 export type Hazard = 'leak' | 'electric' | 'gas';

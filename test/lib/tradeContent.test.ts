@@ -79,5 +79,5 @@ test("an operator-added trade has its group's icon", () => {
 });
 
 test('a group that this release does not know has the generic icon', () => {
-  expect(getTradeIcon('pest_control', 'termites')).toBe('handyman');
+  expect(getTradeIcon('pest_control', 'termites')).toBe('tools');
 });

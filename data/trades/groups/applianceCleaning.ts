@@ -1,7 +1,7 @@
 import type { GroupContent } from '../types';
 
 export const APPLIANCE_CLEANING: GroupContent = {
-  icon: 'local-laundry-service',
+  icon: 'spray-bottle',
   hazard: null,
   keywords: {
     zh: '清洗, 洗, 清洁, 脏, 消毒, 除垢, 异味',
@@ -14,7 +14,7 @@ export const APPLIANCE_CLEANING: GroupContent = {
   ],
   trades: {
     hood_cleaning: {
-      icon: 'wind-power',
+      icon: 'fan',
       keywords: {
         zh: '油烟机, 抽油烟机, 烟机, 油污, 滴油',
         en: 'hood, range hood, extractor, grease',
@@ -26,7 +26,7 @@ export const APPLIANCE_CLEANING: GroupContent = {
       ],
     },
     air_conditioner_cleaning: {
-      icon: 'ac-unit',
+      icon: 'air-conditioner',
       keywords: {
         zh: '空调, 滤网, 霉味',
         en: 'ac, aircon, air conditioner, air conditioning, filter',
@@ -38,7 +38,7 @@ export const APPLIANCE_CLEANING: GroupContent = {
       ],
     },
     water_heater_cleaning: {
-      icon: 'hot-tub',
+      icon: 'water-boiler',
       keywords: { zh: '热水器, 水垢, 镁棒', en: 'water heater, limescale' },
       symptoms: [
         { zh: '热水器多年没洗，需要除垢', en: 'The water heater needs descaling' },
@@ -47,7 +47,7 @@ export const APPLIANCE_CLEANING: GroupContent = {
       ],
     },
     fridge_cleaning: {
-      icon: 'kitchen',
+      icon: 'fridge',
       keywords: { zh: '冰箱, 冰柜, 除冰, 除霜', en: 'fridge, refrigerator, freezer, defrost' },
       symptoms: [
         { zh: '冰箱异味很重，需要清洗消毒', en: 'The fridge smells and needs disinfecting' },
@@ -56,7 +56,7 @@ export const APPLIANCE_CLEANING: GroupContent = {
       ],
     },
     stove_cleaning: {
-      icon: 'local-fire-department',
+      icon: 'gas-burner',
       keywords: { zh: '燃气灶, 煤气灶, 灶, 集成灶', en: 'stove, hob, cooker, burner' },
       symptoms: [
         { zh: '燃气灶油垢很厚，需要清洗', en: 'The stove is covered in burnt-on grease' },
@@ -65,7 +65,7 @@ export const APPLIANCE_CLEANING: GroupContent = {
       ],
     },
     water_dispenser_cleaning: {
-      icon: 'local-drink',
+      icon: 'cup-water',
       keywords: { zh: '饮水机, 净水器, 滤芯', en: 'dispenser, water cooler, purifier' },
       symptoms: [
         { zh: '饮水机出水有异味，需要消毒', en: "The dispenser's water tastes odd" },
@@ -74,7 +74,7 @@ export const APPLIANCE_CLEANING: GroupContent = {
       ],
     },
     floor_heating_cleaning: {
-      icon: 'waves',
+      icon: 'heating-coil',
       keywords: { zh: '地暖不热, 地暖, 暖气片, 分水器', en: 'floor heating, underfloor, radiator' },
       symptoms: [
         { zh: '地暖不太热，想清洗管道', en: 'The floor heating is weak; flush the pipes' },

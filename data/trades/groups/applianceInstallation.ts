@@ -1,7 +1,7 @@
 import type { GroupContent } from '../types';
 
 export const APPLIANCE_INSTALLATION: GroupContent = {
-  icon: 'electrical-services',
+  icon: 'power-plug',
   hazard: null,
   keywords: { zh: '安装, 装, 拆装, 新买', en: 'install, installation, fit, mount, new' },
   symptoms: [
@@ -11,7 +11,7 @@ export const APPLIANCE_INSTALLATION: GroupContent = {
   ],
   trades: {
     air_conditioner_installation: {
-      icon: 'ac-unit',
+      icon: 'air-conditioner',
       keywords: {
         zh: '空调, 移机, 挂机, 柜机',
         en: 'ac, aircon, air conditioner, air conditioning',
@@ -23,7 +23,7 @@ export const APPLIANCE_INSTALLATION: GroupContent = {
       ],
     },
     water_heater_installation: {
-      icon: 'hot-tub',
+      icon: 'water-boiler',
       keywords: { zh: '热水器, 小厨宝', en: 'water heater' },
       symptoms: [
         { zh: '新买的电热水器需要安装', en: 'Install a new electric water heater' },
@@ -32,7 +32,7 @@ export const APPLIANCE_INSTALLATION: GroupContent = {
       ],
     },
     tv_installation: {
-      icon: 'tv',
+      icon: 'television',
       keywords: {
         zh: '电视, 电视机, 挂电视, 挂架, 投影仪',
         en: 'tv, television, bracket, projector',
@@ -44,7 +44,7 @@ export const APPLIANCE_INSTALLATION: GroupContent = {
       ],
     },
     hood_installation: {
-      icon: 'wind-power',
+      icon: 'fan',
       keywords: { zh: '油烟机, 抽油烟机, 烟机, 止逆阀, 烟管', en: 'hood, range hood, extractor' },
       symptoms: [
         { zh: '新买的油烟机需要上门安装', en: 'Install a new range hood' },
@@ -53,7 +53,7 @@ export const APPLIANCE_INSTALLATION: GroupContent = {
       ],
     },
     washer_installation: {
-      icon: 'local-laundry-service',
+      icon: 'washing-machine',
       keywords: { zh: '洗衣机, 烘干机, 叠放', en: 'washer, washing machine, dryer' },
       symptoms: [
         { zh: '新洗衣机需要接水管并调平', en: 'Connect and level a new washer' },
@@ -62,7 +62,7 @@ export const APPLIANCE_INSTALLATION: GroupContent = {
       ],
     },
     stove_installation: {
-      icon: 'local-fire-department',
+      icon: 'gas-burner',
       hazard: 'gas',
       keywords: { zh: '燃气灶, 煤气灶, 灶, 集成灶, 燃气管', en: 'stove, hob, cooker, gas hose' },
       symptoms: [
@@ -72,7 +72,7 @@ export const APPLIANCE_INSTALLATION: GroupContent = {
       ],
     },
     furniture_installation: {
-      icon: 'weekend',
+      icon: 'sofa',
       keywords: {
         zh: '晾衣架, 家具, 窗帘杆, 置物架, 浴室柜, 镜子',
         en: 'shelf, furniture, curtain rail, mirror, drying rack',

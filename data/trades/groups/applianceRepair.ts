@@ -1,7 +1,7 @@
 import type { GroupContent } from '../types';
 
 export const APPLIANCE_REPAIR: GroupContent = {
-  icon: 'home-repair-service',
+  icon: 'washing-machine',
   hazard: null,
   keywords: {
     zh: '家电, 电器, 修, 维修, 坏了, 故障, 不工作, 不转, 异响, 漏水',
@@ -14,7 +14,7 @@ export const APPLIANCE_REPAIR: GroupContent = {
   ],
   trades: {
     air_conditioner_repair: {
-      icon: 'ac-unit',
+      icon: 'air-conditioner',
       keywords: {
         zh: '空调, 不制冷, 不制热, 加氟, 不凉',
         en: 'ac, aircon, air conditioner, air conditioning, not cooling',
@@ -27,7 +27,7 @@ export const APPLIANCE_REPAIR: GroupContent = {
       ],
     },
     washer_repair: {
-      icon: 'local-laundry-service',
+      icon: 'washing-machine',
       keywords: {
         zh: '洗衣机, 不脱水, 不排水, 甩干, 烘干机',
         en: 'washer, washing machine, spin, dryer',
@@ -39,7 +39,7 @@ export const APPLIANCE_REPAIR: GroupContent = {
       ],
     },
     hood_repair: {
-      icon: 'wind-power',
+      icon: 'fan',
       keywords: { zh: '油烟机, 抽油烟机, 烟机, 不吸烟', en: 'hood, range hood, extractor' },
       symptoms: [
         { zh: '油烟机吸力很小，排不出烟', en: 'The hood hardly draws any smoke' },
@@ -48,7 +48,7 @@ export const APPLIANCE_REPAIR: GroupContent = {
       ],
     },
     water_heater_repair: {
-      icon: 'hot-tub',
+      icon: 'water-boiler',
       hazard: 'gas',
       keywords: {
         zh: '热水器, 没热水, 没有热水, 打不着火, 忽冷忽热, 燃气, 煤气, 漏气',
@@ -61,7 +61,7 @@ export const APPLIANCE_REPAIR: GroupContent = {
       ],
     },
     fridge_repair: {
-      icon: 'kitchen',
+      icon: 'fridge',
       keywords: { zh: '冰箱, 冰柜, 不制冷, 结冰', en: 'fridge, refrigerator, freezer' },
       symptoms: [
         { zh: '冰箱不制冷，东西都化了', en: "The fridge isn't cold and food is thawing" },
@@ -70,7 +70,7 @@ export const APPLIANCE_REPAIR: GroupContent = {
       ],
     },
     solar_heater_repair: {
-      icon: 'solar-power',
+      icon: 'solar-power-variant',
       keywords: { zh: '太阳能, 真空管, 太阳能热水器', en: 'solar' },
       symptoms: [
         { zh: '太阳能热水器不上水了', en: "The solar heater won't fill with water" },
@@ -79,7 +79,7 @@ export const APPLIANCE_REPAIR: GroupContent = {
       ],
     },
     tv_repair: {
-      icon: 'tv',
+      icon: 'television',
       keywords: { zh: '电视, 电视机, 黑屏, 花屏, 没声音', en: 'tv, television, no picture' },
       symptoms: [
         { zh: '电视有声音，但是没有画面', en: 'The TV has sound but no picture' },
@@ -88,7 +88,7 @@ export const APPLIANCE_REPAIR: GroupContent = {
       ],
     },
     boiler_repair: {
-      icon: 'gas-meter',
+      icon: 'radiator',
       hazard: 'gas',
       keywords: {
         zh: '壁挂炉, 锅炉, 暖气不热, 打不着火, 燃气, 煤气, 漏气',
@@ -101,7 +101,7 @@ export const APPLIANCE_REPAIR: GroupContent = {
       ],
     },
     computer_repair: {
-      icon: 'computer',
+      icon: 'laptop',
       keywords: {
         zh: '电脑, 笔记本, 蓝屏, 死机, 装系统, 开不了机, 黑屏',
         en: 'computer, laptop, pc, blue screen',
@@ -113,7 +113,7 @@ export const APPLIANCE_REPAIR: GroupContent = {
       ],
     },
     printer_repair: {
-      icon: 'print',
+      icon: 'printer',
       keywords: { zh: '打印机, 卡纸, 复印机, 硒鼓, 加粉', en: 'printer, paper jam, copier, toner' },
       symptoms: [
         { zh: '打印机总是卡纸，无法打印', en: 'The printer keeps jamming' },

@@ -1,7 +1,7 @@
 import type { GroupContent } from '../types';
 
 export const CONSTRUCTION: GroupContent = {
-  icon: 'engineering',
+  icon: 'account-hard-hat',
   hazard: null,
   keywords: { zh: '工地, 工程, 施工, 建筑', en: 'builder, building site, construction' },
   symptoms: [
@@ -11,7 +11,7 @@ export const CONSTRUCTION: GroupContent = {
   ],
   trades: {
     rebar: {
-      icon: 'grid-4x4',
+      icon: 'grid',
       keywords: { zh: '钢筋, 绑钢筋, 植筋', en: 'steel fixer, reinforcement' },
       symptoms: [
         { zh: '自建房基础需要绑扎钢筋', en: 'Tie the rebar for a house foundation' },
@@ -20,7 +20,7 @@ export const CONSTRUCTION: GroupContent = {
       ],
     },
     formwork: {
-      icon: 'foundation',
+      icon: 'cube-outline',
       keywords: { zh: '模板, 支模, 拆模, 混凝土, 现浇', en: 'concrete, shuttering' },
       symptoms: [
         { zh: '楼板和梁柱需要支模板', en: 'Put up forms for slabs, beams and columns' },
@@ -29,7 +29,7 @@ export const CONSTRUCTION: GroupContent = {
       ],
     },
     scaffolding: {
-      icon: 'stairs',
+      icon: 'ladder',
       keywords: { zh: '脚手架, 搭架子', en: 'scaffold, scaffolder' },
       symptoms: [
         { zh: '外墙施工需要搭脚手架', en: 'I need scaffolding for an outside wall' },
@@ -38,7 +38,7 @@ export const CONSTRUCTION: GroupContent = {
       ],
     },
     welding: {
-      icon: 'local-fire-department',
+      icon: 'fire',
       keywords: {
         zh: '焊, 电焊, 焊接, 焊工, 护栏, 铁门, 钢结构, 不锈钢',
         en: 'weld, welder, railing, metalwork',
@@ -50,7 +50,7 @@ export const CONSTRUCTION: GroupContent = {
       ],
     },
     landscaping: {
-      icon: 'park',
+      icon: 'tree',
       keywords: { zh: '绿化, 园林, 种树, 铺草坪', en: 'turf, tree planting' },
       symptoms: [
         { zh: '场地需要铺草坪、种树苗', en: 'Lay turf and plant young trees' },
@@ -59,7 +59,7 @@ export const CONSTRUCTION: GroupContent = {
       ],
     },
     curtain_wall: {
-      icon: 'apartment',
+      icon: 'office-building',
       keywords: { zh: '幕墙, 玻璃幕墙, 铝板, 外墙', en: 'facade, glazing' },
       symptoms: [
         { zh: '幕墙玻璃破损，需要更换', en: 'A broken facade pane needs replacing' },
@@ -68,7 +68,7 @@ export const CONSTRUCTION: GroupContent = {
       ],
     },
     stone_cladding: {
-      icon: 'dashboard',
+      icon: 'view-dashboard',
       keywords: { zh: '石材, 干挂, 大理石, 花岗岩', en: 'stone, marble, granite' },
       symptoms: [
         { zh: '外墙需要干挂花岗岩石材', en: 'Clad an outside wall in granite' },

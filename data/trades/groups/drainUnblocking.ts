@@ -1,7 +1,7 @@
 import type { GroupContent } from '../types';
 
 export const DRAIN_UNBLOCKING: GroupContent = {
-  icon: 'plumbing',
+  icon: 'pipe',
   hazard: null,
   keywords: {
     zh: '堵, 堵了, 堵塞, 疏通, 通, 不通, 不下水, 下水慢, 返水',
@@ -14,7 +14,7 @@ export const DRAIN_UNBLOCKING: GroupContent = {
   ],
   trades: {
     floor_drain_unblocking: {
-      icon: 'blur-circular',
+      icon: 'dots-circle',
       keywords: {
         zh: '地漏, 下水道, 堵了, 积水, 返味, 反味',
         en: 'floor drain, shower drain, block, clog',
@@ -26,7 +26,7 @@ export const DRAIN_UNBLOCKING: GroupContent = {
       ],
     },
     toilet_unblocking: {
-      icon: 'wc',
+      icon: 'toilet',
       keywords: { zh: '马桶, 堵了, 厕所, 蹲便, 坐便器, 冲不下', en: 'block, toilet, clog, loo' },
       symptoms: [
         { zh: '马桶堵了，水冲不下去', en: "The toilet is blocked and won't flush" },
@@ -35,7 +35,7 @@ export const DRAIN_UNBLOCKING: GroupContent = {
       ],
     },
     main_pipe_unblocking: {
-      icon: 'plumbing',
+      icon: 'pipe',
       keywords: {
         zh: '下水道, 主管道, 堵了, 下水管, 污水, 化粪池',
         en: 'sewer, sewage, block, clog, pipe',
@@ -47,7 +47,7 @@ export const DRAIN_UNBLOCKING: GroupContent = {
       ],
     },
     high_pressure_cleaning: {
-      icon: 'waves',
+      icon: 'sprinkler-variant',
       keywords: { zh: '高压, 管道清洗, 隔油池, 清淤', en: 'jetting, pressure wash, grease trap' },
       symptoms: [
         { zh: '厨房管道油垢太厚，反复堵塞', en: 'Grease keeps blocking the kitchen pipe' },

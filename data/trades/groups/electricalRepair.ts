@@ -1,7 +1,7 @@
 import type { GroupContent } from '../types';
 
 export const ELECTRICAL_REPAIR: GroupContent = {
-  icon: 'bolt',
+  icon: 'lightning-bolt',
   hazard: 'electric',
   keywords: {
     zh: '电工, 电路, 修, 维修, 坏了, 换',
@@ -14,7 +14,7 @@ export const ELECTRICAL_REPAIR: GroupContent = {
   ],
   trades: {
     switch_repair: {
-      icon: 'outlet',
+      icon: 'power-socket-au',
       keywords: { zh: '插座, 开关, 面板, 打火花', en: 'socket, switch, outlet, plug, spark' },
       symptoms: [
         { zh: '插座没电了，需要检查更换', en: 'A socket has stopped working' },
@@ -23,7 +23,7 @@ export const ELECTRICAL_REPAIR: GroupContent = {
       ],
     },
     high_voltage_check: {
-      icon: 'bolt',
+      icon: 'lightning-bolt',
       keywords: {
         zh: '跳闸, 停电, 没电, 断电, 短路, 漏电, 电线, 线路, 烧焦, 电工',
         en: 'trip, power cut, no power, power out, outage, short circuit, wiring, electrician',
@@ -35,7 +35,7 @@ export const ELECTRICAL_REPAIR: GroupContent = {
       ],
     },
     low_voltage_check: {
-      icon: 'router',
+      icon: 'router-wireless',
       hazard: null,
       keywords: {
         zh: '弱电, 网线, 网络, 断网, 宽带, 路由器, 门铃, 门禁',
@@ -48,7 +48,7 @@ export const ELECTRICAL_REPAIR: GroupContent = {
       ],
     },
     distribution_box_repair: {
-      icon: 'electric-meter',
+      icon: 'meter-electric',
       keywords: {
         zh: '配电箱, 跳闸, 空开, 空气开关, 漏保, 电闸, 保险丝, 电表',
         en: 'breaker, trip, fuse, fuse box',
@@ -60,7 +60,7 @@ export const ELECTRICAL_REPAIR: GroupContent = {
       ],
     },
     light_fittings: {
-      icon: 'lightbulb',
+      icon: 'ceiling-light',
       keywords: {
         zh: '灯, 灯具, 灯泡, 灯不亮, 装灯, 吊灯, 吸顶灯, 浴霸',
         en: 'light, lamp, bulb, flicker, chandelier',

@@ -1,7 +1,7 @@
 import type { GroupContent } from '../types';
 
 export const GARDENING: GroupContent = {
-  icon: 'local-florist',
+  icon: 'flower',
   hazard: null,
   keywords: { zh: '园艺, 花草, 植物', en: 'garden, plant' },
   symptoms: [
@@ -23,7 +23,7 @@ export const GARDENING: GroupContent = {
       ],
     },
     landscape_designer: {
-      icon: 'deck',
+      icon: 'forest',
       keywords: { zh: '庭院, 花园, 景观, 鱼池, 假山', en: 'garden design, courtyard, pond' },
       symptoms: [
         { zh: '一楼的小院想做整体设计', en: 'I want a design for a small courtyard' },
@@ -32,7 +32,7 @@ export const GARDENING: GroupContent = {
       ],
     },
     plant_delivery: {
-      icon: 'local-florist',
+      icon: 'flower',
       keywords: { zh: '绿植, 盆栽, 花卉, 送花, 租摆', en: 'houseplant, flower, potted plant' },
       symptoms: [
         { zh: '新家想买几盆绿植，送货上门', en: 'Deliver a few plants for my new home' },
@@ -41,7 +41,7 @@ export const GARDENING: GroupContent = {
       ],
     },
     green_walls: {
-      icon: 'eco',
+      icon: 'leaf',
       keywords: {
         zh: '绿植墙, 垂直绿化, 仿真植物',
         en: 'living wall, plant wall, vertical garden',

@@ -1,7 +1,7 @@
 import type { GroupContent } from '../types';
 
 export const HOME_CLEANING: GroupContent = {
-  icon: 'cleaning-services',
+  icon: 'broom',
   hazard: null,
   keywords: { zh: '保洁, 家政, 清洁', en: 'clean, housekeeping' },
   symptoms: [
@@ -11,7 +11,7 @@ export const HOME_CLEANING: GroupContent = {
   ],
   trades: {
     daily_cleaning: {
-      icon: 'cleaning-services',
+      icon: 'broom',
       keywords: {
         zh: '保洁, 打扫, 搞卫生, 钟点工, 阿姨, 大扫除, 开荒, 擦玻璃',
         en: 'cleaner, maid, deep clean, house clean, tidy',
@@ -23,7 +23,7 @@ export const HOME_CLEANING: GroupContent = {
       ],
     },
     formaldehyde_removal: {
-      icon: 'air',
+      icon: 'air-filter',
       keywords: { zh: '甲醛, 除味, 空气治理, 空气检测', en: 'formaldehyde, fumes, air quality' },
       symptoms: [
         { zh: '新房刚装修完，需要除甲醛', en: 'Treat a newly renovated flat for fumes' },
@@ -32,7 +32,7 @@ export const HOME_CLEANING: GroupContent = {
       ],
     },
     floor_waxing: {
-      icon: 'auto-awesome',
+      icon: 'shimmer',
       keywords: { zh: '打蜡, 地板, 抛光, 地板保养', en: 'wax, polish' },
       symptoms: [
         { zh: '木地板没光泽了，想打蜡保养', en: 'The wooden floor is dull and needs waxing' },

@@ -11,7 +11,7 @@ export const HOME_RENOVATION: GroupContent = {
   ],
   trades: {
     plumbing_and_wiring: {
-      icon: 'cable',
+      icon: 'pipe-wrench',
       keywords: { zh: '水电, 水电工, 改水, 改电, 布线, 开槽', en: 'rewire, new wiring, plumbing' },
       symptoms: [
         { zh: '全屋水电需要重新改造', en: 'The whole flat needs new pipes and wiring' },
@@ -20,7 +20,7 @@ export const HOME_RENOVATION: GroupContent = {
       ],
     },
     tiling: {
-      icon: 'grid-view',
+      icon: 'view-grid',
       keywords: { zh: '瓦工, 泥工, 瓷砖, 贴砖, 地砖, 墙砖, 美缝, 空鼓', en: 'tile, tiler, grout' },
       symptoms: [
         { zh: '几块墙砖空鼓脱落，需要重贴', en: 'Some wall tiles have come loose' },
@@ -29,7 +29,7 @@ export const HOME_RENOVATION: GroupContent = {
       ],
     },
     carpentry: {
-      icon: 'carpenter',
+      icon: 'hand-saw',
       keywords: {
         zh: '木匠, 柜子, 木门, 衣柜, 橱柜, 榻榻米',
         en: 'carpenter, cabinet, woodwork, joiner',
@@ -74,7 +74,7 @@ export const HOME_RENOVATION: GroupContent = {
       ],
     },
     ceilings: {
-      icon: 'roofing',
+      icon: 'home-roof',
       keywords: { zh: '天花板, 石膏板, 铝扣板, 集成吊顶', en: 'ceiling, plasterboard' },
       symptoms: [
         { zh: '厨房卫生间要装集成吊顶', en: 'Fit kitchen and bathroom ceiling panels' },
@@ -83,7 +83,7 @@ export const HOME_RENOVATION: GroupContent = {
       ],
     },
     heating: {
-      icon: 'thermostat',
+      icon: 'radiator',
       keywords: {
         zh: '暖气, 地暖, 暖气片, 供暖, 分水器',
         en: 'radiator, underfloor heating, heating',
@@ -95,7 +95,7 @@ export const HOME_RENOVATION: GroupContent = {
       ],
     },
     smart_home: {
-      icon: 'sensors',
+      icon: 'home-automation',
       keywords: {
         zh: '智能, 智能开关, 电动窗帘, 监控, 摄像头',
         en: 'smart, automation, camera, cctv',
@@ -107,7 +107,7 @@ export const HOME_RENOVATION: GroupContent = {
       ],
     },
     interior_design: {
-      icon: 'design-services',
+      icon: 'floor-plan',
       keywords: { zh: '设计, 设计师, 效果图, 量房, 户型', en: 'designer, floor plan, layout' },
       symptoms: [
         { zh: '新房需要量房并出设计方案', en: 'Measure a new flat and draw up a design' },
@@ -116,7 +116,7 @@ export const HOME_RENOVATION: GroupContent = {
       ],
     },
     renovation_supervision: {
-      icon: 'fact-check',
+      icon: 'clipboard-check',
       keywords: { zh: '监理, 验房, 验收, 监工', en: 'supervisor, inspection, snagging' },
       symptoms: [
         { zh: '水电刚完工，需要上门验收', en: 'Inspect the finished pipes and wiring' },

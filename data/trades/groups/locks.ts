@@ -1,7 +1,7 @@
 import type { GroupContent } from '../types';
 
 export const LOCKS: GroupContent = {
-  icon: 'key',
+  icon: 'key-variant',
   hazard: null,
   keywords: { zh: '锁, 开锁, 打不开, 锁匠', en: 'lock, locksmith, unlock' },
   symptoms: [
@@ -11,7 +11,7 @@ export const LOCKS: GroupContent = {
   ],
   trades: {
     door_unlocking: {
-      icon: 'meeting-room',
+      icon: 'door-open',
       keywords: {
         zh: '开锁, 钥匙, 忘带, 反锁, 门锁, 锁门外, 进不去, 门打不开, 防盗门',
         en: 'locked out, locksmith, key, door lock',
@@ -23,7 +23,7 @@ export const LOCKS: GroupContent = {
       ],
     },
     safe_unlocking: {
-      icon: 'security',
+      icon: 'safe',
       keywords: { zh: '保险柜, 保险箱, 密码', en: 'safe, combination' },
       symptoms: [
         { zh: '保险柜密码忘了，打不开', en: 'I forgot the code to my safe' },
@@ -32,7 +32,7 @@ export const LOCKS: GroupContent = {
       ],
     },
     car_unlocking: {
-      icon: 'car-rental',
+      icon: 'car-key',
       keywords: {
         zh: '车钥匙, 汽车, 车门, 车里, 后备箱',
         en: 'car, car key, vehicle, boot, trunk',
@@ -44,7 +44,7 @@ export const LOCKS: GroupContent = {
       ],
     },
     lock_core_replacement: {
-      icon: 'key',
+      icon: 'key-variant',
       keywords: {
         zh: '换锁, 锁芯, 钥匙丢了, 门锁',
         en: 'change lock, replace lock, cylinder, lost key',
@@ -56,7 +56,7 @@ export const LOCKS: GroupContent = {
       ],
     },
     smart_locks: {
-      icon: 'fingerprint',
+      icon: 'lock-smart',
       keywords: { zh: '智能锁, 指纹锁, 密码锁, 电子锁', en: 'smart lock, fingerprint, keypad' },
       symptoms: [
         { zh: '智能锁已买好，需要上门安装', en: 'I have a smart lock and need it fitted' },
@@ -65,7 +65,7 @@ export const LOCKS: GroupContent = {
       ],
     },
     shutter_locks: {
-      icon: 'garage',
+      icon: 'garage-variant-lock',
       keywords: { zh: '卷帘门, 卷闸门, 车库门', en: 'roller shutter, garage door' },
       symptoms: [
         { zh: '店铺卷帘门锁坏了，打不开', en: "The shop's shutter lock won't open" },
@@ -74,7 +74,7 @@ export const LOCKS: GroupContent = {
       ],
     },
     door_hardware: {
-      icon: 'door-front',
+      icon: 'door',
       keywords: {
         zh: '门把手, 把手, 合页, 铰链, 闭门器, 门吸, 推拉门, 关不上',
         en: 'handle, hinge, door closer, sliding door',

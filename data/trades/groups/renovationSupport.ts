@@ -1,7 +1,7 @@
 import type { GroupContent } from '../types';
 
 export const RENOVATION_SUPPORT: GroupContent = {
-  icon: 'handyman',
+  icon: 'tools',
   hazard: null,
   keywords: { zh: '装修配套, 零活', en: 'odd job, handyman' },
   symptoms: [
@@ -11,7 +11,7 @@ export const RENOVATION_SUPPORT: GroupContent = {
   ],
   trades: {
     leak_sealing: {
-      icon: 'water-damage',
+      icon: 'water-off',
       hazard: 'leak',
       keywords: {
         zh: '补漏, 漏水, 渗水, 漏雨, 屋顶, 楼下, 天花板, 外墙, 打胶',
@@ -24,7 +24,7 @@ export const RENOVATION_SUPPORT: GroupContent = {
       ],
     },
     drilling: {
-      icon: 'adjust',
+      icon: 'screw-lag',
       keywords: { zh: '打孔, 钻孔, 开孔, 打洞, 打眼, 水钻', en: 'drill, hole' },
       symptoms: [
         { zh: '需要在外墙打一个空调孔', en: 'Drill a hole for an air conditioner' },
@@ -33,7 +33,7 @@ export const RENOVATION_SUPPORT: GroupContent = {
       ],
     },
     demolition: {
-      icon: 'hardware',
+      icon: 'hammer',
       keywords: { zh: '拆除, 拆旧, 砸墙, 拆墙, 敲墙, 铲墙', en: 'demolish, knock down, strip out' },
       symptoms: [
         { zh: '有一面非承重墙需要拆除', en: 'Knock down a non-structural wall' },
@@ -42,7 +42,7 @@ export const RENOVATION_SUPPORT: GroupContent = {
       ],
     },
     partitions: {
-      icon: 'view-column',
+      icon: 'wall',
       keywords: {
         zh: '隔断, 隔墙, 砌墙, 轻钢龙骨, 隔音',
         en: 'partition, drywall, stud wall, soundproof',
@@ -63,7 +63,7 @@ export const RENOVATION_SUPPORT: GroupContent = {
       ],
     },
     screens: {
-      icon: 'window',
+      icon: 'window-closed-variant',
       keywords: {
         zh: '纱窗, 纱门, 金刚网, 防盗窗, 防蚊',
         en: 'fly screen, mosquito, mesh, window screen',
@@ -84,7 +84,7 @@ export const RENOVATION_SUPPORT: GroupContent = {
       ],
     },
     sand_and_cement_delivery: {
-      icon: 'landscape',
+      icon: 'dump-truck',
       keywords: { zh: '沙子, 水泥, 黄沙, 砂石, 红砖, 建材', en: 'sand, cement, brick' },
       symptoms: [
         { zh: '需要沙子水泥，送货上楼', en: 'Deliver sand and cement to my floor' },
@@ -93,7 +93,7 @@ export const RENOVATION_SUPPORT: GroupContent = {
       ],
     },
     moving: {
-      icon: 'local-shipping',
+      icon: 'truck',
       keywords: { zh: '搬家, 搬运, 搬, 拉货, 货车', en: 'move, mover, removals, van' },
       symptoms: [
         { zh: '同城搬家，有家具和家电', en: 'A local move with furniture and appliances' },
@@ -102,7 +102,7 @@ export const RENOVATION_SUPPORT: GroupContent = {
       ],
     },
     furniture_assembly: {
-      icon: 'chair',
+      icon: 'sofa-single',
       keywords: {
         zh: '家具, 组装, 衣柜, 床, 书桌, 宜家',
         en: 'assemble, furniture, flat pack, wardrobe, bed, ikea',
@@ -126,7 +126,7 @@ export const RENOVATION_SUPPORT: GroupContent = {
       ],
     },
     general_labour: {
-      icon: 'groups',
+      icon: 'account-group',
       keywords: { zh: '杂工, 小工, 力工, 临时工, 零工', en: 'labourer, laborer, helper' },
       symptoms: [
         { zh: '需要一名小工帮忙干一天', en: 'I need a labourer for one day' },

@@ -1,7 +1,7 @@
 import type { GroupContent } from '../types';
 
 export const WATER_REPAIR: GroupContent = {
-  icon: 'water-drop',
+  icon: 'water-pump',
   hazard: 'leak',
   keywords: {
     zh: '漏水, 漏, 滴水, 修, 维修, 坏了, 换, 水工',
@@ -14,7 +14,7 @@ export const WATER_REPAIR: GroupContent = {
   ],
   trades: {
     toilet_repair: {
-      icon: 'wc',
+      icon: 'toilet',
       keywords: {
         zh: '马桶, 坐便器, 厕所, 漏水, 水箱, 不上水, 冲水',
         en: 'toilet, cistern, flush, leak, loo',
@@ -26,7 +26,7 @@ export const WATER_REPAIR: GroupContent = {
       ],
     },
     basin_repair: {
-      icon: 'countertops',
+      icon: 'countertop',
       keywords: {
         zh: '台盆, 洗手盆, 洗手池, 洗脸盆, 水槽, 菜盆, 水池, 漏水',
         en: 'basin, sink, washbasin, vanity, leak',
@@ -38,7 +38,7 @@ export const WATER_REPAIR: GroupContent = {
       ],
     },
     tap_repair: {
-      icon: 'water-drop',
+      icon: 'water-pump',
       keywords: {
         zh: '水龙头, 滴水, 漏水, 龙头, 角阀, 关不紧',
         en: 'tap, drip, leak, faucet, mixer',
@@ -50,7 +50,7 @@ export const WATER_REPAIR: GroupContent = {
       ],
     },
     shower_repair: {
-      icon: 'shower',
+      icon: 'shower-head',
       keywords: {
         zh: '花洒, 淋浴, 喷头, 混水阀, 浴缸, 漏水',
         en: 'shower, shower head, hose, bathtub, leak',
@@ -62,7 +62,7 @@ export const WATER_REPAIR: GroupContent = {
       ],
     },
     pipe_repair: {
-      icon: 'plumbing',
+      icon: 'pipe-leak',
       keywords: {
         zh: '漏水, 水管, 爆管, 爆了, 冻裂, 管道, 阀门, 跑水, 水管工',
         en: 'leak, pipe, burst, flood, valve, plumber',
@@ -74,7 +74,7 @@ export const WATER_REPAIR: GroupContent = {
       ],
     },
     pressure_test: {
-      icon: 'speed',
+      icon: 'gauge',
       hazard: null,
       keywords: {
         zh: '打压, 试压, 测漏, 查漏, 水压, 水表',
