@@ -3,7 +3,10 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/chromium';
 
 export default defineConfig({
-  testDir: 'test/browser',
+  projects: [
+    { name: 'browser', testDir: 'test/browser' },
+    { name: 'screenshots', testDir: 'test/screenshots' },
+  ],
   globalSetup: './test/browser/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

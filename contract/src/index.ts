@@ -1,6 +1,6 @@
 export * from './chinaTime';
 export * from './districts/districts';
-export { idField, reasonField } from './fields/common';
+export { idField } from './fields/common';
 export { createErrorMap } from './fields/issues';
 export { amountField, parseMobileNumber, removeDigitSeparators } from './fields/numeric';
 export { countCharacters } from './fields/text';

@@ -48,7 +48,7 @@ export interface OrderTransition {
   deadlineHours?: number;
 }
 
-export const ORDER_TRANSITIONS: readonly OrderTransition[] = [
+const ORDER_TRANSITIONS: readonly OrderTransition[] = [
   {
     action: 'start',
     actors: ['worker'],

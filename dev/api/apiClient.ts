@@ -16,7 +16,7 @@ export interface CallOptions<Name extends RouteName> {
   headers?: Record<string, string>;
 }
 
-export class ApiCallError extends Error {
+class ApiCallError extends Error {
   readonly code: ErrorBody['code'];
   readonly fields: ErrorBody['fields'];
 
