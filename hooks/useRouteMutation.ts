@@ -37,7 +37,7 @@ export function useRouteMutation<Name extends RouteName>(
   async function sendWrite(request: RouteRequest<Name>): Promise<RouteResponse<Name>> {
     const write = { fingerprint: hashKey([name, request]), topics };
     try {
-      const idempotencyKey = idempotencyKeys.getKey(write);
+      const idempotencyKey = await idempotencyKeys.getKey(write);
       const response = await api.callRoute(name, request, { idempotencyKey });
       idempotencyKeys.releaseKeys(write);
       return response;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useConnection } from '@/providers/SessionProvider';
 import { useToast } from '@/providers/ToastProvider';
+import { readJsonFile } from '@/services/jsonFile';
 
 export interface UserFile<Value> {
   isLoaded: boolean;
@@ -22,10 +23,7 @@ export function useUserFile<Value>(fileName: string, schema: z.ZodType<Value>): 
   const { showToast } = useToast();
   const { data, isPending } = useQuery({
     queryKey: ['userFile', fileName],
-    async queryFn() {
-      const json = await userFiles.readText(fileName);
-      return json === null ? null : schema.parse(JSON.parse(json));
-    },
+    queryFn: () => readJsonFile(userFiles, fileName, schema),
     networkMode: 'always',
     staleTime: 'static',
     retry: false,

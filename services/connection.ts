@@ -50,7 +50,7 @@ export function createConnection(
     pushChannel: token ? ports.createPushChannel?.(api, socket) : undefined,
     queryClient,
     persistOptions: createPersistOptions(userFiles),
-    idempotencyKeys: createIdempotencyKeys(),
+    idempotencyKeys: createIdempotencyKeys(userFiles),
     userFiles,
   };
 }

@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { ERRORS } from '@jianglin/contract';
+import { ERRORS, IDEMPOTENCY_KEY_HEADER } from '@jianglin/contract';
 import { screen } from '@testing-library/react-native';
 import { buildFailure } from '@/test/fakes/fakeApi';
 import { IDS, PHOTO_URL } from '@/test/fakes/records';
@@ -32,6 +32,18 @@ test('publishing deletes the draft', async () => {
   await describeAndPublish();
   await restartApp({ path: TAP_REPAIR_PATH });
   expect(await screen.findByLabelText('Description')).toHaveDisplayValue('');
+});
+
+test('publishing again after a lost answer and a restart repeats the idempotency key', async () => {
+  const { api, restartApp } = await renderPostRequest({
+    answers: { publishRequest: buildFailure('timeout') },
+  });
+  await describeAndPublish();
+  await restartApp({ path: TAP_REPAIR_PATH });
+  await pressControl('button', 'Publish');
+
+  const keys = api.getCalls('publishRequest').map(({ headers }) => headers[IDEMPOTENCY_KEY_HEADER]);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
 test('starting over empties the form once confirmed', async () => {

@@ -1,5 +1,6 @@
 import { chatMessageSchema, type ChatMessage } from '@jianglin/contract';
 import { z } from 'zod';
+import { createListFile, type ListFile } from '@/services/jsonFile';
 import type { UserFiles } from '@/services/userFiles';
 
 /** Outboxes written by earlier releases must still parse, so a new field needs a default. */
@@ -10,27 +11,6 @@ const outgoingMessageSchema = chatMessageSchema.omit({ id: true, sequence: true 
   errorCode: z.string().nullable(),
 });
 export type OutgoingMessage = z.output<typeof outgoingMessageSchema>;
-
-interface ListFile<Item> {
-  /** A missing or unreadable file is an empty list. */
-  readItems: () => Promise<Item[]>;
-  writeItems: (items: Item[]) => Promise<void>;
-}
-
-function createListFile<Item>(
-  userFiles: UserFiles,
-  fileName: string,
-  itemSchema: z.ZodType<Item>,
-): ListFile<Item> {
-  return {
-    readItems: () =>
-      userFiles
-        .readText(fileName)
-        .then((json) => z.array(itemSchema).parse(JSON.parse(json ?? '[]')))
-        .catch(() => []),
-    writeItems: (items) => userFiles.writeText(fileName, JSON.stringify(items)),
-  };
-}
 
 export function createOutboxFile(userFiles: UserFiles): ListFile<OutgoingMessage> {
   return createListFile(userFiles, 'chat-outbox.json', outgoingMessageSchema);
