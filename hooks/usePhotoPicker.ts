@@ -1,9 +1,10 @@
 import type { UploadPurpose } from '@jianglin/contract';
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePorts } from '@/providers/PortsProvider';
 import { useConnection } from '@/providers/SessionProvider';
 import { useToast } from '@/providers/ToastProvider';
+import type { PickedPhotos } from '@/services/ports';
 
 /** Holds the purpose of the open picker, so that a recovered ID photo never joins a request. */
 const OPEN_PICKER_FILE_NAME = 'open-picker.txt';
@@ -36,25 +37,35 @@ export function usePhotoPicker(
     onPickedRef.current = onPicked;
   });
 
+  function reportUnreadablePhoto(): void {
+    showToast({ tone: 'error', message: t('photos.unreadable') });
+  }
+
+  function deliverPhotos(photos: PickedPhotos): void {
+    const fileNames = photos.filter((fileName) => fileName !== null);
+    if (fileNames.length > 0) onPickedRef.current(fileNames);
+    if (fileNames.length < photos.length) reportUnreadablePhoto();
+  }
+
+  const handleRecovered = useEffectEvent(deliverPhotos);
   useEffect(() => {
     async function recoverPhotos(): Promise<void> {
       if ((await userFiles.readText(OPEN_PICKER_FILE_NAME)) !== recoveryPurpose) return;
-      const fileNames = await camera.recoverPhotos();
-      if (fileNames.length > 0) onPickedRef.current(fileNames);
+      handleRecovered(await camera.recoverPhotos());
     }
     recoverPhotos().catch(showError);
   }, [camera, userFiles, recoveryPurpose, showError]);
 
-  async function runPicker(openPicker: () => Promise<string[] | 'denied'>): Promise<void> {
+  async function runPicker(openPicker: () => Promise<PickedPhotos | 'denied'>): Promise<void> {
     setIsPicking(true);
     try {
       await userFiles.writeText(OPEN_PICKER_FILE_NAME, recoveryPurpose ?? '');
       const result = await openPicker();
       setIsCameraDenied(result === 'denied');
-      if (result !== 'denied' && result.length > 0) onPickedRef.current(result);
+      if (result !== 'denied') deliverPhotos(result);
       await userFiles.deleteFile(OPEN_PICKER_FILE_NAME);
     } catch {
-      showToast({ tone: 'error', message: t('photos.unreadable') });
+      reportUnreadablePhoto();
     } finally {
       setIsPicking(false);
     }

@@ -18,18 +18,21 @@ export interface FileStore {
   readText: (fileName: string) => Promise<string | null>;
   writeText: (fileName: string, text: string) => Promise<void>;
   deleteFile: (fileName: string) => Promise<void>;
-  /** Also empties the cache of downloaded photos. */
-  deleteAllFiles: () => Promise<void>;
+  /** Keeps only the names that match `keptNames`. Also empties the cache of downloaded photos. */
+  deleteAllFiles: (keptNames?: RegExp) => Promise<void>;
   getPhotoUri: (fileName: string) => Promise<string>;
   appendPhoto: (form: FormData, fieldName: string, fileName: string) => Promise<void>;
 }
 
-/** Each method stores compressed JPEGs in the FileStore and returns their names; none on cancel. */
+/** The file names of new photos, with null for one that could not be read. Empty on cancel. */
+export type PickedPhotos = (string | null)[];
+
+/** Each method stores compressed JPEGs in the FileStore. */
 export interface Camera {
-  takePhoto: () => Promise<string[] | 'denied'>;
-  pickPhotos: (maxCount: number) => Promise<string[]>;
+  takePhoto: () => Promise<PickedPhotos | 'denied'>;
+  pickPhotos: (maxCount: number) => Promise<PickedPhotos>;
   /** Returns the result that arrived after Android had killed the app behind the camera. */
-  recoverPhotos: () => Promise<string[]>;
+  recoverPhotos: () => Promise<PickedPhotos>;
 }
 
 export type PositionResult =

@@ -5,6 +5,13 @@ import type { Ports } from './ports';
 
 const TOKEN_KEY = 'session-token';
 const SESSION_FILE_NAME = 'session.json';
+/** Holds the id of the user to whom the other files belong. */
+const OWNER_FILE_NAME = 'owner.txt';
+/**
+ * The files that outlive an expired session until their owner signs in again: input that the
+ * server does not have. Whatever came from the server is deleted at once.
+ */
+const UNSENT_INPUT_FILE_NAMES = /^owner\.txt$|draft|outbox|idempotency-keys|\.jpg$/;
 
 export interface Session {
   token: string;
@@ -46,6 +53,7 @@ function serializeSession({ user, preferredRole, pushToken }: Session): string {
 }
 
 export async function writeSession({ secrets, files }: Ports, session: Session): Promise<void> {
+  await files.writeText(OWNER_FILE_NAME, session.user.id);
   await files.writeText(SESSION_FILE_NAME, serializeSession(session));
   await secrets.writeSecret(TOKEN_KEY, session.token);
 }
@@ -71,7 +79,10 @@ export function createSessionStore(ports: Ports): SessionStore {
     const pendingWrites = state?.connection.userFiles.close();
     openConnection(null, hasExpired);
     await pendingWrites;
-    await Promise.all([ports.secrets.deleteSecret(TOKEN_KEY), ports.files.deleteAllFiles()]);
+    await Promise.all([
+      ports.secrets.deleteSecret(TOKEN_KEY),
+      ports.files.deleteAllFiles(hasExpired ? UNSENT_INPUT_FILE_NAMES : undefined),
+    ]);
   }
 
   return {
@@ -86,8 +97,8 @@ export function createSessionStore(ports: Ports): SessionStore {
     },
     async startSession({ token, user }) {
       const session = { token, user, preferredRole: null, pushToken: createId() };
-      // The app may have been killed during the previous user's sign-out.
-      await ports.files.deleteAllFiles();
+      const isSameUser = (await ports.files.readText(OWNER_FILE_NAME)) === user.id;
+      await ports.files.deleteAllFiles(isSameUser ? UNSENT_INPUT_FILE_NAMES : undefined);
       await writeSession(ports, session);
       await state?.connection.userFiles.close();
       openConnection(session);

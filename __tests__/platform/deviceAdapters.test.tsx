@@ -7,7 +7,10 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { openURL } from 'expo-linking';
 import { Location } from 'expo-location/next';
-import { Platform } from 'react-native';
+import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
+import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { createDevicePorts } from '@/services/device/createDevicePorts';
 import { DeviceMapView } from '@/services/device/DeviceMapView';
 
@@ -25,9 +28,19 @@ jest.mock('expo-image-manipulator', () => ({
 jest.mock('expo-location/next', () => ({
   Location: { requestForegroundPermissions: jest.fn(), getPosition: jest.fn() },
 }));
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
+    getItemAsync: async (key: string) => items.get(key) ?? null,
+    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
+    deleteItemAsync: async (key: string) => void items.delete(key),
+  };
+});
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 
-const { camera, dialer, files, locator, MapView } = createDevicePorts();
+const { camera, dialer, files, locator, MapView, secrets, sharing } = createDevicePorts();
 
 /** `result` needs only the fields that the adapter reads. */
 function setResult(mockedFunction: unknown, result: unknown) {
@@ -55,6 +68,67 @@ describe('files', () => {
     expect(await files.readText('draft.json')).toBeNull();
     expect(Image.clearDiskCache).toHaveBeenCalled();
   });
+
+  test('deleting all files keeps the names that match', async () => {
+    await files.writeText('draft.json', 'draft');
+    await files.writeText('cache.json', 'cache');
+    await files.deleteAllFiles(/draft/);
+
+    expect(await files.readText('draft.json')).toBe('draft');
+    expect(await files.readText('cache.json')).toBeNull();
+  });
+
+  test("a photo becomes a JPEG file part of React Native's FormData", async () => {
+    const form = new NativeFormData();
+    await files.appendPhoto(form, 'file', 'photo.jpg');
+
+    expect(form.getParts()).toMatchObject([
+      {
+        uri: await files.getPhotoUri('photo.jpg'),
+        headers: {
+          'content-disposition': 'form-data; name="file"; filename="photo.jpg"',
+          'content-type': 'image/jpeg',
+        },
+      },
+    ]);
+  });
+});
+
+describe('secrets', () => {
+  beforeEach(() => secrets.writeSecret('session-token', 'token'));
+
+  test('a written secret can be read', async () => {
+    expect(await secrets.readSecret('session-token')).toBe('token');
+  });
+
+  test('a deleted secret reads as null', async () => {
+    await secrets.deleteSecret('session-token');
+
+    expect(await secrets.readSecret('session-token')).toBeNull();
+  });
+
+  test('a secret is not restored to another device', () => {
+    expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session-token', 'token', {
+      keychainAccessible: 'this device only',
+    });
+  });
+});
+
+describe('sharing', () => {
+  test('text goes to the share sheet', async () => {
+    jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await sharing.shareText('Job record');
+
+    expect(Share.share).toHaveBeenCalledWith({ message: 'Job record' });
+  });
+
+  test('JSON goes to the share sheet as a file', async () => {
+    await sharing.shareJsonFile('export.json', '{"name":"匠邻"}');
+    const [[uri, options]] = jest.mocked(shareAsync).mock.calls;
+
+    expect(await new File(uri).text()).toBe('{"name":"匠邻"}');
+    expect(options).toMatchObject({ mimeType: 'application/json' });
+  });
 });
 
 describe('camera', () => {
@@ -78,6 +152,24 @@ describe('camera', () => {
 
     expect(await files.readText(fileName)).toBe('compressed');
     expect(original.exists).toBe(false);
+  });
+
+  test('one unreadable file does not drop the rest of a selection', async () => {
+    const assets = [await createCacheFile('damaged'), await createCacheFile('original')];
+    setResult(ImagePicker.launchImageLibraryAsync, { assets });
+    jest.mocked(ImageManipulator.manipulate).mockImplementationOnce(() => {
+      throw new Error('Could not decode the image');
+    });
+
+    expect(await camera.pickPhotos(6)).toEqual([null, expect.stringMatching(/\.jpg$/)]);
+  });
+
+  test("never deletes the user's original", async () => {
+    const deleteFile = jest.spyOn(File.prototype, 'delete');
+    setResult(ImagePicker.launchImageLibraryAsync, { assets: [{ uri: 'content://media/1' }] });
+    await camera.pickPhotos(1);
+
+    expect(deleteFile).not.toHaveBeenCalled();
   });
 
   test('counts a refused storage permission as denied', async () => {

@@ -146,6 +146,15 @@ describe('photo field', () => {
     await waitFor(() => expect(api.getCalls('uploadPhoto')).toHaveLength(1));
   });
 
+  test('keeps the readable photos of a selection, and reports the other', async () => {
+    const { ports } = await renderFilledSheet({ uploadPhoto: () => new Promise(() => {}) });
+    ports.camera.pickPhotos.mockResolvedValue(['first.jpg', null, 'third.jpg']);
+    await pressButton('From album');
+
+    expect(screen.getAllByLabelText(/^Remove photo/)).toHaveLength(2);
+    expect(screen.getByText(/could not be added/)).toBeOnTheScreen();
+  });
+
   test('shows a hint when the camera is denied', async () => {
     const { ports } = await renderFilledSheet();
     ports.camera.takePhoto.mockResolvedValue('denied');

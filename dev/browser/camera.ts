@@ -1,5 +1,10 @@
 import { createId } from '@/services/createId';
-import { PHOTO_JPEG_QUALITY, PHOTO_MAX_EDGE_PIXELS, type Camera } from '@/services/ports';
+import {
+  PHOTO_JPEG_QUALITY,
+  PHOTO_MAX_EDGE_PIXELS,
+  type Camera,
+  type PickedPhotos,
+} from '@/services/ports';
 import { writePhoto } from './storage';
 
 function chooseFiles(maxCount: number): Promise<File[]> {
@@ -37,8 +42,9 @@ async function storeCompressedPhoto(file: File): Promise<string> {
   return fileName;
 }
 
-async function pickPhotos(maxCount: number): Promise<string[]> {
-  return Promise.all((await chooseFiles(maxCount)).map(storeCompressedPhoto));
+async function pickPhotos(maxCount: number): Promise<PickedPhotos> {
+  const files = await chooseFiles(maxCount);
+  return Promise.all(files.map((file) => storeCompressedPhoto(file).catch(() => null)));
 }
 
 /** A file chooser stands in for the camera, unless the site's camera permission is denied. */

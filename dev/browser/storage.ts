@@ -1,4 +1,4 @@
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 import type { FileStore, SecretStore } from '@/services/ports';
 
 const SECRET_PREFIX = 'secret:';
@@ -29,11 +29,14 @@ export const browserFileStore: FileStore = {
     localStorage.removeItem(FILE_PREFIX + fileName);
     await del(fileName, photoStore);
   },
-  async deleteAllFiles() {
-    Object.keys(localStorage)
+  async deleteAllFiles(keptNames) {
+    const textFileNames = Object.keys(localStorage)
       .filter((key) => key.startsWith(FILE_PREFIX))
-      .forEach((key) => localStorage.removeItem(key));
-    await clear(photoStore);
+      .map((key) => key.slice(FILE_PREFIX.length));
+    const fileNames = [...textFileNames, ...(await keys<string>(photoStore))];
+    await Promise.all(
+      fileNames.filter((fileName) => !keptNames?.test(fileName)).map(browserFileStore.deleteFile),
+    );
   },
   getPhotoUri: async (fileName) => URL.createObjectURL(await readPhoto(fileName)),
   appendPhoto: async (form, fieldName, fileName) =>

@@ -2,7 +2,12 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { createId } from '@/services/createId';
-import { PHOTO_JPEG_QUALITY, PHOTO_MAX_EDGE_PIXELS, type Camera } from '@/services/ports';
+import {
+  PHOTO_JPEG_QUALITY,
+  PHOTO_MAX_EDGE_PIXELS,
+  type Camera,
+  type PickedPhotos,
+} from '@/services/ports';
 import { getUserFile } from './fileStore';
 
 async function storeCompressedPhoto(sourceUri: string): Promise<string> {
@@ -17,15 +22,22 @@ async function storeCompressedPhoto(sourceUri: string): Promise<string> {
 
   const fileName = `${createId()}.jpg`;
   await new File(uri).move(getUserFile(fileName));
-  // The picker's full-size copy in the app's cache would otherwise outlive a sign-out.
-  new File(sourceUri).delete();
   return fileName;
 }
 
-async function storePhotos({ assets }: ImagePicker.ImagePickerResult): Promise<string[]> {
+/** The picker's full-size copy in the app's cache would otherwise outlive a sign-out. */
+async function deletePickerCopy(uri: string): Promise<void> {
+  // For a file of unknown type, Android's picker returns the `content:` URI of the user's original.
+  if (uri.startsWith('file:')) new File(uri).delete();
+}
+
+async function storePhotos({ assets }: ImagePicker.ImagePickerResult): Promise<PickedPhotos> {
   const fileNames = [];
   // One at a time, to bound memory on low-end phones.
-  for (const { uri } of assets ?? []) fileNames.push(await storeCompressedPhoto(uri));
+  for (const { uri } of assets ?? []) {
+    fileNames.push(await storeCompressedPhoto(uri).catch(() => null));
+    await Promise.allSettled([deletePickerCopy(uri)]);
+  }
   return fileNames;
 }
 

@@ -27,8 +27,10 @@ export const deviceFileStore: FileStore = {
     const file = getUserFile(fileName);
     if (file.exists) file.delete();
   },
-  async deleteAllFiles() {
-    getUserDirectory().delete();
+  async deleteAllFiles(keptNames) {
+    for (const file of getUserDirectory().list()) {
+      if (!keptNames?.test(file.name)) file.delete();
+    }
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
   getPhotoUri: async (fileName) => getUserFile(fileName).uri,

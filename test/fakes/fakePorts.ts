@@ -25,7 +25,11 @@ function createFakeFileStore(contents: Map<string, string>): FileStore {
     readText: async (fileName) => contents.get(fileName) ?? null,
     writeText: async (fileName, text) => void contents.set(fileName, text),
     deleteFile: async (fileName) => void contents.delete(fileName),
-    deleteAllFiles: async () => contents.clear(),
+    async deleteAllFiles(keptNames) {
+      for (const fileName of contents.keys()) {
+        if (!keptNames?.test(fileName)) contents.delete(fileName);
+      }
+    },
     getPhotoUri: async (fileName) => `file:///${fileName}`,
     appendPhoto: async (form, fieldName, fileName) => form.append(fieldName, fileName),
   };
