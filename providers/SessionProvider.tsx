@@ -23,7 +23,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
     void store.loadSession();
   }, [store]);
 
-  // A layout effect, so that NetInfo is configured before any child can start a probe.
+  // A layout effect, so that monitoring starts before any child sends a request.
   useLayoutEffect(() => {
     if (hasConsented) monitorConnectivity(ports.apiUrl);
   }, [hasConsented, ports.apiUrl]);

@@ -3,15 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildFailure } from '@/test/fakes/fakeApi';
 import { buildCustomer } from '@/test/fakes/records';
 import { advanceTime, renderApp } from '@/test/fakes/renderApp';
-
-async function requestCode(phone = '19200000000') {
-  await userEvent.paste(await screen.findByLabelText('Mobile number'), phone);
-  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
-}
-
-async function enterCode(text: string) {
-  await userEvent.paste(await screen.findByLabelText('Verification code'), text);
-}
+import { enterCode, requestCode } from './signInSteps';
 
 test('an invalid number is refused without a request', async () => {
   const { api } = await renderApp({ isSignedIn: false });

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Route } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, type ReactNode } from 'react';
+import { clearInitialURL } from 'expo-linking';
+import { Fragment, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeScreen } from '@/app/auth/CodeScreen';
 import { IntroductionScreen } from '@/app/auth/IntroductionScreen';
@@ -97,6 +98,8 @@ function getScreenKey({ name, params }: Route<string>): string {
 function SessionEffects(): ReactNode {
   useSessionSync();
   usePushMessages();
+  // A link that this session has opened must not open again for the next one.
+  useEffect(() => clearInitialURL, []);
   return null;
 }
 

@@ -1,9 +1,12 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 import type { StackParamList } from '@/lib/navigation';
 
 export const linking: LinkingOptions<StackParamList> = {
   prefixes: [createURL('/')],
+  // The latest link, so one that arrives while signed out opens after sign-in. The default knows
+  // only the link that launched the app, and drops it when a slow phone takes over 150 ms.
+  getInitialURL: getLinkingURL,
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -3,7 +3,7 @@ import type { DataTopic, Language, PushMessage, User } from '@jianglin/contract'
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { getLinkingURL } from 'expo-linking';
 import { io } from 'socket.io-client';
 import { createApp } from '@/app/createApp';
 import { writePreferences } from '@/services/preferences';
@@ -66,7 +66,7 @@ export async function renderApp({
   }
 
   async function launchApp({ path, isOnline = true }: Pick<RenderOptions, 'path' | 'isOnline'>) {
-    jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `jianglin://${path}` : null);
+    jest.mocked(getLinkingURL).mockReturnValue(path ? `jianglin://${path}` : null);
     api.setReachable(isOnline);
     onlineManager.setOnline(isOnline);
     const App = createApp(ports);
@@ -88,10 +88,11 @@ export async function renderApp({
       await launchApp(options);
     },
     setOnline: (isOnline: boolean) =>
-      act(() => {
+      act(async () => {
         api.setReachable(isOnline);
         const listener = jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0];
-        listener?.({ isInternetReachable: isOnline } as NetInfoState);
+        listener?.({ isConnected: isOnline } as NetInfoState);
+        await jest.advanceTimersByTimeAsync(0);
       }),
     emitDataChanged: (...topics: DataTopic[]) =>
       act(() => socket.emitFromServer('data:changed', { topics })),

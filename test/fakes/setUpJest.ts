@@ -15,11 +15,16 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('expo-crypto', () => ({
   getRandomBytes: (byteCount: number) => crypto.getRandomValues(new Uint8Array(byteCount)),
 }));
-jest.mock('expo-linking', () => ({
-  createURL: () => 'jianglin://',
-  openURL: jest.fn(),
-  openSettings: jest.fn(),
-}));
+jest.mock('expo-linking', () => {
+  const getLinkingURL = jest.fn();
+  return {
+    createURL: () => 'jianglin://',
+    getLinkingURL,
+    clearInitialURL: () => void getLinkingURL.mockReturnValue(null),
+    openURL: jest.fn(),
+    openSettings: jest.fn(),
+  };
+});
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
