@@ -6,7 +6,6 @@ import { version } from './package.json';
 
 const applicationId = process.env.APP_ID ?? 'com.jianglin.app';
 const androidMapsKey = process.env.ANDROID_MAPS_API_KEY;
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
 const IOS_STRINGS = {
   zh: {
@@ -25,7 +24,8 @@ const IOS_STRINGS = {
   },
 };
 
-const config: ExpoConfig = {
+/** The part that needs no server address. */
+export const baseConfig: ExpoConfig = {
   name: 'Jianglin',
   slug: 'jianglin',
   scheme: 'jianglin',
@@ -85,7 +85,22 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['zh-Hans', 'en'] }],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
   ],
-  extra: { apiUrl: apiUrl && new URL(apiUrl).origin, hasAndroidMapsKey: Boolean(androidMapsKey) },
 };
 
-export default config;
+/** Stops the build, since an app without a usable address could only crash at launch. */
+function readApiUrl(): string {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  if (!/^https?:\/\/[^\s/?#]+\/?$/.test(apiUrl)) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be the server's origin, such as https://api.example.com; got "${apiUrl}"`,
+    );
+  }
+  return new URL(apiUrl).origin;
+}
+
+export default function createConfig(): ExpoConfig {
+  return {
+    ...baseConfig,
+    extra: { apiUrl: readApiUrl(), hasAndroidMapsKey: Boolean(androidMapsKey) },
+  };
+}

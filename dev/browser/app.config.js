@@ -1,5 +1,6 @@
 require('tsx/cjs');
-const { name, slug, scheme, version, userInterfaceStyle } = require('../../app.config.ts').default;
+const { name, slug, scheme, version, userInterfaceStyle } =
+  require('../../app.config.ts').baseConfig;
 
 module.exports = {
   name,

@@ -11,8 +11,9 @@ import { deviceLocator } from './locator';
 import { deviceSecretStore } from './secretStore';
 import { deviceSharing } from './sharing';
 
+/** `app.config.ts` has validated these at build time. */
 const buildSettingsSchema = z.object({
-  apiUrl: z.url({ error: "Set EXPO_PUBLIC_API_URL to the server's URL, then build again" }),
+  apiUrl: z.string(),
   hasAndroidMapsKey: z.boolean(),
 });
 

@@ -1,18 +1,23 @@
 import { execFileSync } from 'node:child_process';
 import { expect, test } from 'vitest';
 
-const config = JSON.parse(
-  execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-    encoding: 'utf8',
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_PUBLIC_API_URL: 'https://api.example.com/',
-      ANDROID_MAPS_API_KEY: 'test-maps-key',
-    },
-  }),
-);
+function readConfig(apiUrl: string) {
+  return JSON.parse(
+    execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+      encoding: 'utf8',
+      stdio: 'pipe',
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_PUBLIC_API_URL: apiUrl,
+        ANDROID_MAPS_API_KEY: 'test-maps-key',
+      },
+    }),
+  );
+}
+
+const config = readConfig('https://api.example.com/');
 const { infoPlist } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android.manifest;
 const usageKeys = Object.keys(infoPlist).filter((key) => key.includes('UsageDescription'));
@@ -56,4 +61,8 @@ test('the maps key reaches the Android manifest', () => {
 
 test('the API address loses its trailing slash', () => {
   expect(config.extra.apiUrl).toBe('https://api.example.com');
+});
+
+test.each(['', 'api.example.com'])('the build stops when the API address is "%s"', (apiUrl) => {
+  expect(() => readConfig(apiUrl)).toThrow("EXPO_PUBLIC_API_URL must be the server's origin");
 });
