@@ -1,4 +1,4 @@
-import { UTCDate } from '@date-fns/utc';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 
 /** Mainland China is UTC+8 all year, so no time zone database is needed. */
 const CHINA_UTC_OFFSET_MS = 8 * 60 * 60 * 1000;
@@ -17,7 +17,7 @@ export const SLOT_TIMES: Record<SlotPart, { start: string; end: string }> = {
  * Its epoch value is shifted: format it, and never store it.
  */
 export function convertToChinaTime(instant: Date | string | number): Date {
-  return new UTCDate(new Date(instant).getTime() + CHINA_UTC_OFFSET_MS);
+  return new UTCDateMini(new Date(instant).getTime() + CHINA_UTC_OFFSET_MS);
 }
 
 /** Returns the calendar date in China as YYYY-MM-DD. */
