@@ -26,7 +26,7 @@ export function useContractForm<Input extends FieldValues, Output>(
   defaultValues: DefaultValues<NoInfer<Input>>,
 ): ContractForm<Input, Output> {
   const { language } = usePreferences();
-  const { showError } = useToast();
+  const { showError, hideToast } = useToast();
   const isSubmittingRef = useRef(false);
   const form = useForm<Input, unknown, Output>({
     defaultValues,
@@ -52,6 +52,8 @@ export function useContractForm<Input extends FieldValues, Output>(
   async function submitForm(onValid: (values: Output) => Promise<unknown>): Promise<void> {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
+    // The previous attempt's error must not stay on screen after this one succeeds.
+    hideToast();
     try {
       await form.handleSubmit((values) => onValid(values).catch(reportError))();
     } finally {

@@ -1,5 +1,5 @@
 import type { JobRequest } from '@jianglin/contract';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   createBlankValues,
   createCopyValues,
@@ -10,6 +10,9 @@ import {
 import { createId } from '@/services/createId';
 import { useAddresses } from './useAddresses';
 import { useRequestDrafts } from './useRequestDrafts';
+
+/** On a slow connection, the form opens without the default address after this time. */
+const ADDRESS_TIMEOUT_MS = 3000;
 
 interface InitialDraft {
   draft: RequestDraft;
@@ -28,6 +31,15 @@ export function useInitialDraft(
   const { isLoaded, drafts } = useRequestDrafts();
   const addressQuery = useAddresses();
   const [choice, setChoice] = useState<{ draft: RequestDraft; isResumed: boolean }>();
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  const isWaitingForAddresses =
+    addressQuery.isLoading && addressQuery.failureCount === 0 && !hasTimedOut;
+
+  useEffect(() => {
+    if (!isWaitingForAddresses) return;
+    const timer = setTimeout(() => setHasTimedOut(true), ADDRESS_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isWaitingForAddresses]);
 
   function startFreshDraft(): void {
     const values = sourceRequest
@@ -36,7 +48,6 @@ export function useInitialDraft(
     setChoice({ draft: { id: createId(), values }, isResumed: false });
   }
 
-  const isWaitingForAddresses = addressQuery.isLoading && addressQuery.failureCount === 0;
   if (!choice && isLoaded && !isWaitingForAddresses) {
     const draft = findDraft(drafts, filter);
     if (draft) setChoice({ draft, isResumed: true });

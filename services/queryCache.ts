@@ -12,6 +12,7 @@ import type { UserFiles } from './userFiles';
 const MAX_PERSISTED_QUERY_COUNT = 80;
 const MAX_PERSISTED_PAGE_COUNT = 2;
 const APP_WIDE_STALE_TIME_MS = 60_000;
+const FAILED_QUERY_REFETCH_MS = 10_000;
 
 type PersistedQuery = DehydratedState['queries'][number];
 export type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
@@ -28,6 +29,9 @@ export function createQueryClient(): QueryClient {
         // A garbage-collected query would also leave the persisted copy.
         gcTime: Infinity,
         retry: shouldRetryQuery,
+        // A weak signal loses calls without going offline, so no reconnection would repeat them.
+        refetchInterval: ({ state: { error } }) =>
+          error !== null && !isClientError(error) && FAILED_QUERY_REFETCH_MS,
         refetchOnWindowFocus: 'always',
         refetchOnReconnect: 'always',
       },
