@@ -1,6 +1,7 @@
-import { NOTIFICATION_TYPES, type PushMessage } from '@jianglin/contract';
+import { NOTIFICATION_TYPES, type NotificationTarget, type PushMessage } from '@jianglin/contract';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StackParamList } from '@/lib/navigation';
 import { usePreferences } from '@/providers/PreferencesProvider';
 import { useConnection, useSession } from '@/providers/SessionProvider';
 import { useToast } from '@/providers/ToastProvider';
@@ -11,6 +12,13 @@ import { useOpenNotification } from './useOpenNotification';
 
 /** New jobs that arrive within this time of each other count as one burst. */
 const BURST_GAP_MS = 5000;
+
+const TARGET_SCREENS: Partial<Record<NotificationTarget, keyof StackParamList>> = {
+  request: 'RequestDetail',
+  job: 'JobDetail',
+  order: 'OrderDetail',
+  chat: 'Chat',
+};
 
 /** Registers with the push channel, if there is one, and shows its messages as a toast. */
 export function usePushMessages(): void {
@@ -26,13 +34,16 @@ export function usePushMessages(): void {
   const switchRole = useSwitchRole();
   const jobBurstRef = useRef({ count: 0, lastArrivalMs: 0 });
 
-  function isChatOpen(orderId: string | null): boolean {
+  /** An open screen shows the change itself, and a toast would cover its back button. */
+  function isTargetOpen({ type, requestId, orderId }: PushMessage): boolean {
     const { name, params } = navigation.getState()?.routes.at(-1) ?? {};
-    return name === 'Chat' && !!params && 'orderId' in params && params.orderId === orderId;
+    if (!params || name !== TARGET_SCREENS[NOTIFICATION_TYPES[type].target]) return false;
+    if ('orderId' in params) return params.orderId === orderId;
+    return 'requestId' in params && params.requestId === requestId;
   }
 
   const handleMessage = useEffectEvent((message: PushMessage, arrivalMs: number) => {
-    if (message.type === 'chat_message' && isChatOpen(message.orderId)) return;
+    if (isTargetOpen(message)) return;
     if (message.type === 'new_job') {
       const burst = jobBurstRef.current;
       const count = arrivalMs - burst.lastArrivalMs < BURST_GAP_MS ? burst.count + 1 : 1;

@@ -3,12 +3,30 @@ import { ERRORS } from '@jianglin/contract';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { groupNotifications } from '@/lib/inboxNotices';
 import { buildFailure } from '@/test/fakes/fakeApi';
-import { buildNotification, buildPage, buildWorker, createSampleId } from '@/test/fakes/records';
+import {
+  buildNotification,
+  buildPage,
+  buildWorker,
+  createSampleId,
+  IDS,
+} from '@/test/fakes/records';
 import { renderApp } from '@/test/fakes/renderApp';
 
 const NEW_JOBS = [1, 2, 3].map((serialNumber) =>
   buildNotification({ id: createSampleId(serialNumber), type: 'new_job' }),
 );
+
+test.each([
+  ['the open order shows no toast', IDS.order, 0],
+  ['another order shows a toast', createSampleId(99), 1],
+])('a push about %s', async (_name, orderId, expectedToastCount) => {
+  const { deliverPush } = await renderApp({ path: `order/${IDS.order}` });
+  await screen.findByRole('button', { name: 'Back' });
+
+  await deliverPush(buildNotification({ type: 'order_started', orderId }));
+
+  expect(screen.queryAllByText('Work has started')).toHaveLength(expectedToastCount);
+});
 
 describe('inbox', () => {
   test('opening a burst of new jobs marks all of them read', async () => {
