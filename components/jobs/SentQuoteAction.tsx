@@ -1,7 +1,8 @@
 import type { JobDetail } from '@jianglin/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/common/ActionButton';
+import { View } from 'react-native';
+import { ActionButton, OfflineActionMessage } from '@/components/common/ActionButton';
 import { Button } from '@/components/ui/Button';
 import { useAppNavigation, useSwitchRole } from '@/hooks/useAppNavigation';
 import { useWithdrawResponse } from '@/hooks/useJobs';
@@ -15,6 +16,7 @@ export function SentQuoteAction({ job }: { job: JobDetail }): ReactNode {
   const requestConfirmation = useConfirmation();
   const withdrawResponse = useWithdrawResponse(job);
   const { order, response } = job;
+  const canWithdraw = job.status === 'open' && response !== null;
 
   async function handleWithdraw(responseId: string): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -34,15 +36,26 @@ export function SentQuoteAction({ job }: { job: JobDetail }): ReactNode {
       />
     );
   }
-  if (job.status === 'open' && response) {
-    return (
-      <ActionButton
-        label={t('worker.quote.withdraw')}
-        variant="secondary"
-        isBusy={withdrawResponse.isPending}
-        onPress={() => handleWithdraw(response.id)}
-      />
-    );
-  }
-  return <Button label={t('worker.job.findOthers')} onPress={() => switchRole('worker')} />;
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row flex-wrap gap-2">
+        {canWithdraw && (
+          <ActionButton
+            label={t('worker.quote.withdraw')}
+            variant="secondary"
+            className="max-w-full grow"
+            hasOfflineMessage={false}
+            isBusy={withdrawResponse.isPending}
+            onPress={() => handleWithdraw(response.id)}
+          />
+        )}
+        <Button
+          label={t('worker.job.findOthers')}
+          className="max-w-full grow"
+          onPress={() => switchRole('worker')}
+        />
+      </View>
+      {canWithdraw && <OfflineActionMessage />}
+    </View>
+  );
 }

@@ -40,6 +40,9 @@ export function OrderSections({ order }: { order: PartyOrder }): ReactNode {
   const { review, reports } = order;
   const isCustomer = order.viewerRole === 'customer';
   const openChange = findOpenChange(order);
+  // The door code leads the page until the work starts, and then moves below the timeline.
+  const isVisitPending = order.status === 'assigned';
+  const DoorCode = isCustomer ? CustomerDoorCode : WorkerDoorCode;
   return (
     <>
       <View className="gap-3">
@@ -47,14 +50,20 @@ export function OrderSections({ order }: { order: PartyOrder }): ReactNode {
         {openChange && <OpenProposalCard key={openChange.id} order={order} change={openChange} />}
         <CompletionPhotos order={order} />
         <CounterpartCard order={order} />
-        {isCustomer ? <CustomerDoorCode order={order} /> : <WorkerDoorCode order={order} />}
-        <ProposalButtons order={order} />
+        {isVisitPending && <DoorCode order={order} />}
       </View>
       {review && (
         <Section title={t('orders.detail.reviewTitle')}>
           <ReviewCard review={review} viewer={isCustomer ? 'author' : 'worker'} />
         </Section>
       )}
+      <Section title={t('orders.timeline.title')}>
+        <Card>
+          <OrderTimeline order={order} />
+        </Card>
+        <ProposalButtons order={order} />
+        {!isVisitPending && <DoorCode order={order} />}
+      </Section>
       <Section title={t('orders.detail.jobTitle')}>
         <RequestFacts request={order}>
           <OrderPlace order={order} />
@@ -62,11 +71,6 @@ export function OrderSections({ order }: { order: PartyOrder }): ReactNode {
       </Section>
       <Section title={t('orders.price.title')}>
         <OrderPriceCard order={order} />
-      </Section>
-      <Section title={t('orders.timeline.title')}>
-        <Card>
-          <OrderTimeline order={order} />
-        </Card>
       </Section>
       {reports.length > 0 && (
         <Section title={t('orders.report.listTitle')}>

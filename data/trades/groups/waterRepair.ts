@@ -1,7 +1,7 @@
 import type { GroupContent } from '../types';
 
 export const WATER_REPAIR: GroupContent = {
-  icon: 'water-pump',
+  icon: 'pipe-wrench',
   hazard: 'leak',
   keywords: {
     zh: '漏水, 漏, 滴水, 修, 维修, 坏了, 换, 水工',
@@ -38,7 +38,7 @@ export const WATER_REPAIR: GroupContent = {
       ],
     },
     tap_repair: {
-      icon: 'water-pump',
+      icon: 'faucet',
       keywords: {
         zh: '水龙头, 滴水, 漏水, 龙头, 角阀, 关不紧',
         en: 'tap, drip, leak, faucet, mixer',
