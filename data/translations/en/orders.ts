@@ -231,7 +231,7 @@ export const orders: typeof zh = {
     share: 'Share job record',
     heading: 'Jianglin job record',
     line: '{{label}}: {{value}}',
-    trade: 'Service',
+    trade: 'Trade',
     description: 'Description',
     worker: 'Worker',
     completedOn: 'Completed on',

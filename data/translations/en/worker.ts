@@ -88,14 +88,14 @@ export const worker: typeof zh = {
     quoted: 'Quoted {{amount}}',
   },
   job: {
-    title: 'Job detail',
+    title: 'Job Detail',
     addressHint: 'The street address shows once the customer chooses you',
     quoteCount_one: '{{count}} worker has quoted',
     quoteCount_other: '{{count}} workers have quoted',
     unavailableTitle: 'This job is no longer available',
     unavailableMessage: 'It was taken or cancelled, or it is outside the jobs that you now take.',
-    findOthers: 'See other jobs',
-    openOrder: 'Open the order',
+    findOthers: 'More jobs',
+    openOrder: 'View order',
     outcome: {
       open: {
         title: 'Waiting for the customer',
@@ -113,7 +113,7 @@ export const worker: typeof zh = {
   quote: {
     price: 'Your quote',
     pricePlaceholder: 'Total',
-    priceHint: 'A price is enough. Scroll to add details',
+    priceHint: 'A price is enough. The details are optional',
     send: 'Send quote',
     sent: 'Quote sent',
     detailsTitle: 'Add details (optional)',

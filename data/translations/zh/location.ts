@@ -8,7 +8,7 @@ export const location = {
     title: '选择区县',
     search: '搜索区县',
     searchPlaceholder: '区县或城市名，可输拼音',
-    nearby: '你附近的区县',
+    nearby: '您附近的区县',
     provinces: '选择省份',
     changeCity: '切换城市',
     changeProvince: '切换省份',
@@ -18,9 +18,9 @@ export const location = {
   notices: {
     denied: '定位权限未开启，请手动选择区县。',
     unavailable: '暂时无法定位，请手动选择区县。',
-    outside: '你当前不在中国大陆，请手动选择区县。',
-    far: '你离{{district}} {{distance}}，因此未使用当前位置，改按区县中心计算距离。',
-    mismatch: '你离{{district}} {{distance}}。要用当前位置，请改选附近的区县。',
+    outside: '您当前不在中国大陆，请手动选择区县。',
+    far: '您离{{district}} {{distance}}，因此未使用当前位置，改按区县中心计算距离。',
+    mismatch: '您离{{district}} {{distance}}。要用当前位置，请改选附近的区县。',
   },
   time: {
     asap: '尽快上门',

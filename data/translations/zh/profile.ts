@@ -8,7 +8,7 @@ export const profile = {
     missing: '完成实名认证后才能接单',
   },
   workerPage: { title: '我的主页', description: '客户看到的评价和介绍' },
-  certificates: { title: '资质证书', description: '审核通过后展示在主页' },
+  certificates: { title: '我的证书', description: '核验通过后显示在主页' },
   lookupDescription: '按订单号或手机号查找',
   switchRole: { customer: '切换为客户', worker: '切换为师傅', operator: '切换为运营' },
   roleDescriptions: {

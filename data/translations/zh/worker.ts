@@ -103,7 +103,7 @@ export const worker = {
   quote: {
     price: '我的报价',
     pricePlaceholder: '填总价',
-    priceHint: '只填总价就能发，页面下方还可以补充说明',
+    priceHint: '只填总价就能发，其余都是选填',
     send: '发送报价',
     sent: '报价已发给客户',
     detailsTitle: '补充说明（选填）',
@@ -162,7 +162,7 @@ export const worker = {
     emptyTitle: '还没有证书',
     emptyMessage: '电工证、焊工证等核验通过后会显示在您的主页，客户更放心。',
     add: '添加证书',
-    kind: '证书种类',
+    kind: '证书类型',
     photo: '证书照片',
     photoHint: '只有您和审核人员能看到',
     expiry: '有效期到哪天',
