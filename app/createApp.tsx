@@ -1,5 +1,4 @@
 import '@/global.css';
-import '@/components/ui/interop';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';

@@ -50,6 +50,7 @@ export function ReasonSheet({
       onClose={handleClose}
       onClosed={() => form.reset()}
       title={title}
+      submitCount={form.formState.submitCount}
       footer={
         <ActionButton
           label={submitLabel}

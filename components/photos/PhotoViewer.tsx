@@ -4,10 +4,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
+import { ModalWindow } from '@/components/ui/ModalWindow';
 import { Text } from '@/components/ui/Text';
 import { Photo } from './Photo';
 import { ZoomView } from './ZoomView';
@@ -35,13 +36,7 @@ export function PhotoViewer({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('photos.viewer')}
-      onRequestClose={() => onIndexChange(null)}
-    >
+    <ModalWindow isOpen label={t('photos.viewer')} onRequestClose={() => onIndexChange(null)}>
       <StatusBar style="light" />
       <GestureHandlerRootView>
         <View
@@ -80,6 +75,6 @@ export function PhotoViewer({
           </ZoomView>
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalWindow>
   );
 }

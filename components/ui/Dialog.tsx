@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '@/lib/theme';
 import { Button } from './Button';
+import { FadeIn } from './FadeIn';
 import type { LabeledAction } from './labeledAction';
+import { ModalWindow } from './ModalWindow';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -26,51 +27,44 @@ export function Dialog({
   confirm,
   cancelLabel,
 }: DialogProps): ReactNode {
-  const isMotionReduced = useReducedMotion();
   const { isDestructive, ...confirmProps } = confirm;
   return (
-    <Modal
-      visible={isOpen}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      aria-label={title}
-      onRequestClose={() => onClose()}
-    >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="grow items-center justify-center px-7 py-16"
-        >
-          <View
-            onAccessibilityEscape={onClose}
-            className="w-full max-w-sm gap-2 rounded-2xl bg-white p-6"
+    <ModalWindow isOpen={isOpen} label={title} onRequestClose={onClose}>
+      <FadeIn style={{ flex: 1 }}>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow items-center justify-center px-7 py-16"
           >
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {message ? <Text color="slate">{message}</Text> : null}
-            {children}
-            <View className="mt-4 flex-row flex-wrap-reverse gap-3">
-              {cancelLabel ? (
+            <View
+              onAccessibilityEscape={onClose}
+              className="w-full max-w-sm gap-2 rounded-2xl bg-white p-6"
+            >
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {message ? <Text color="slate">{message}</Text> : null}
+              {children}
+              <View className="mt-4 flex-row flex-wrap-reverse gap-3">
+                {cancelLabel ? (
+                  <Button
+                    label={cancelLabel}
+                    onPress={onClose}
+                    variant="secondary"
+                    className="max-w-full grow"
+                  />
+                ) : null}
                 <Button
-                  label={cancelLabel}
-                  onPress={onClose}
-                  variant="secondary"
+                  {...confirmProps}
+                  variant={isDestructive ? 'destructive' : 'primary'}
                   className="max-w-full grow"
                 />
-              ) : null}
-              <Button
-                {...confirmProps}
-                variant={isDestructive ? 'destructive' : 'primary'}
-                className="max-w-full grow"
-              />
+              </View>
             </View>
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </Modal>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </FadeIn>
+    </ModalWindow>
   );
 }

@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -12,9 +13,10 @@ interface FadeInProps {
   delayMs?: number;
   /** Initial vertical offset in points; negative values enter from above. */
   offsetY?: number;
+  style?: ViewStyle;
 }
 
-export function FadeIn({ children, delayMs = 0, offsetY = 0 }: FadeInProps): ReactNode {
+export function FadeIn({ children, delayMs = 0, offsetY = 0, style }: FadeInProps): ReactNode {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(withDelay(delayMs, withTiming(1, standardTiming)));
@@ -23,5 +25,5 @@ export function FadeIn({ children, delayMs = 0, offsetY = 0 }: FadeInProps): Rea
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * offsetY }],
   }));
-  return <Animated.View style={animatedStyle}>{children}</Animated.View>;
+  return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;
 }

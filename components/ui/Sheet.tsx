@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ModalWindow } from './ModalWindow';
 import { OverlayOutlet } from './Overlay';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -26,20 +26,18 @@ export function Sheet({ onClosed, ...panelProps }: SheetProps): ReactNode {
   const [isVisible, setIsVisible] = useState(isOpen);
   if (isOpen && !isVisible) setIsVisible(true);
 
+  // A press during the exit animation would ask to discard input that has just been saved.
+  function handleClose(): void {
+    if (isOpen) onClose();
+  }
+
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onClose()}
-    >
+    <ModalWindow isOpen={isVisible} label={title} onRequestClose={handleClose}>
       <GestureHandlerRootView style={{ flex: 1 }}>
-        <SheetPanel {...panelProps} onExited={() => setIsVisible(false)} />
+        <SheetPanel {...panelProps} onClose={handleClose} onExited={() => setIsVisible(false)} />
         <OverlayOutlet />
         <UnmountListener onUnmount={onClosed} />
       </GestureHandlerRootView>
-    </Modal>
+    </ModalWindow>
   );
 }

@@ -1,7 +1,7 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,6 +27,8 @@ export interface SheetPanelProps {
   /** A `content` sheet fits its children and scrolls them; a `tall` sheet holds a SheetList. */
   size?: 'content' | 'tall';
   footer?: ReactNode;
+  /** The form's count. Each submission scrolls to the first error, also to an unchanged one. */
+  submitCount?: number;
   children: ReactNode;
 }
 
@@ -50,6 +52,7 @@ export function SheetPanel({
   title,
   size = 'content',
   footer,
+  submitCount,
   children,
 }: SheetPanelProps): ReactNode {
   const { labels } = useUiSettings();
@@ -61,6 +64,10 @@ export function SheetPanel({
   const scrimStyle = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
   const handleExited = useEffectEvent(onExited);
   const isTall = size === 'tall';
+  const maxHeight = availableHeight && (availableHeight * MAX_HEIGHT_PERCENT) / 100;
+
+  // An input on the screen behind would keep its focus, and reopen the keyboard after the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   // `swipeCount` re-runs the effect, which reopens the sheet when `onClose` declined a swipe.
   useEffect(() => {
@@ -90,7 +97,7 @@ export function SheetPanel({
   );
   const footerBar = (
     <View style={{ paddingBottom: insets.bottom }}>
-      {footer ? <View className="gap-2 px-4 pb-4 pt-2">{footer}</View> : null}
+      {footer ? <View className="gap-2 border-t border-border px-4 py-3">{footer}</View> : null}
     </View>
   );
 
@@ -120,7 +127,7 @@ export function SheetPanel({
           animationConfigs={standardTiming}
           snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
           enableDynamicSizing={!isTall}
-          maxDynamicContentSize={availableHeight && (availableHeight * MAX_HEIGHT_PERCENT) / 100}
+          maxDynamicContentSize={maxHeight}
           enablePanDownToClose
           enableOverDrag={false}
           onClose={handleSwipeClose}
@@ -137,7 +144,12 @@ export function SheetPanel({
               {footerBar}
             </View>
           ) : (
-            <SheetScrollBody header={header} footer={footerBar}>
+            <SheetScrollBody
+              header={header}
+              footer={footerBar}
+              maxHeight={maxHeight}
+              submitCount={submitCount}
+            >
               {children}
             </SheetScrollBody>
           )}

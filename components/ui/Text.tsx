@@ -16,6 +16,11 @@ export function useFontSize(variant: TextVariant): number {
   return useUiSettings().isLargeText ? largeSize : size;
 }
 
+/** Limits the system's font scale, which reaches 3.5 on iOS, to about twice the regular sizes. */
+export function useMaxFontScale(): number {
+  return useUiSettings().isLargeText ? 1.6 : 2;
+}
+
 export function Text({
   variant = 'body',
   weight = typeScale[variant].weight,
@@ -25,6 +30,7 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const fontSize = useFontSize(variant);
+  const maxFontScale = useMaxFontScale();
   const variantStyle = {
     fontSize,
     lineHeight: Math.round(fontSize * typeScale[variant].lineHeightRatio),
@@ -35,6 +41,7 @@ export function Text({
     <NativeText
       className={clsx('font-sans', className)}
       style={[variantStyle, style]}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
     />
   );
