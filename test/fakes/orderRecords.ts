@@ -35,6 +35,7 @@ export const buildOrder = createBuilder<Contract.Order>({
   review: null,
   unreadMessageCount: 0,
   counterpartReadSequence: 0,
+  isChatClosed: false,
   cancelledBy: null,
   cancelReason: null,
   assignedAt: NOW,
@@ -54,6 +55,7 @@ export const buildOrderSummary = createBuilder<Contract.OrderSummary>({
   priceCny: 180,
   counterpartName: 'Test Worker',
   hasReview: false,
+  hasProposalToAnswer: false,
 });
 
 export const buildOrderChange = createBuilder<Contract.OrderChange>({

@@ -5,6 +5,7 @@ import {
   notificationIdsSchema,
   notificationQuerySchema,
   notificationSchema,
+  notificationSelectionSchema,
 } from '../schemas/notifications';
 import { createPageSchema, pageQuerySchema } from '../schemas/page';
 import type { RouteTable } from './routeDefinition';
@@ -13,7 +14,7 @@ export const MESSAGING_ROUTES = {
   listThreads: {
     method: 'GET',
     path: '/threads',
-    summary: 'List chat threads, most recently active first',
+    summary: 'List chats that have messages or an active order, most recently active first',
     access: 'user',
     query: pageQuerySchema,
     response: createPageSchema(chatThreadSchema),
@@ -44,9 +45,9 @@ export const MESSAGING_ROUTES = {
   markNotificationsRead: {
     method: 'POST',
     path: '/notifications/read',
-    summary: 'Mark notifications as read; all of them without `ids`',
+    summary: 'Mark the selected notifications as read; all of them with an empty body',
     access: 'user',
-    body: notificationIdsSchema.partial(),
+    body: notificationSelectionSchema,
   },
   dismissNotifications: {
     method: 'POST',

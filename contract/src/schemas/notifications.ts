@@ -23,10 +23,12 @@ export const notificationSettingsSchema = z.object({
 });
 export type NotificationSettings = z.output<typeof notificationSettingsSchema>;
 
+// Object.keys is typed as string[].
+const typeField = z.enum(Object.keys(NOTIFICATION_TYPES) as NotificationType[]);
+
 export const notificationSchema = z.object({
   id: idField,
-  // Object.keys is typed as string[].
-  type: z.enum(Object.keys(NOTIFICATION_TYPES) as NotificationType[]),
+  type: typeField,
   requestId: idField.nullable(),
   orderId: idField.nullable(),
   tradeId: idField.nullable(),
@@ -51,6 +53,12 @@ export type PushMessage = Pick<
 >;
 
 export const notificationIdsSchema = z.object({ ids: z.array(idField).max(500) });
+
+/** Each field that is present narrows the selection. An order's notifications have its `requestId`. */
+export const notificationSelectionSchema = notificationIdsSchema
+  .extend({ types: z.array(typeField).max(typeField.options.length), requestId: idField })
+  .partial();
+export type NotificationSelection = z.output<typeof notificationSelectionSchema>;
 
 export const badgesSchema = z.object({
   unreadNotificationCount: z.int(),

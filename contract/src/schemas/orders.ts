@@ -66,6 +66,7 @@ export const orderSchema = z.object({
   /** A party sees their own reports, and an operator sees all. */
   reports: z.array(reportSchema),
   review: reviewSchema.nullable(),
+  isChatClosed: z.boolean(),
   unreadMessageCount: z.int(),
   /** The other party has read the chat up to this sequence. */
   counterpartReadSequence: z.int(),

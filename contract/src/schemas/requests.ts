@@ -55,6 +55,8 @@ const orderSummarySchema = z.object({
   ...timeWindowShape,
   counterpartName: z.string(),
   hasReview: z.boolean(),
+  /** The other party has proposed a price or time, and the viewer has not answered. */
+  hasProposalToAnswer: z.boolean(),
 });
 export type OrderSummary = z.output<typeof orderSummarySchema>;
 

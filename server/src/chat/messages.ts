@@ -16,12 +16,12 @@ import { ApiError, createNotFoundError } from '../core/errors';
 import type { Database, Row } from '../db/database';
 import { countRows } from '../db/expressions';
 import { createPage, decodeCursor, PAGE_FETCH_COUNT } from '../db/pagination';
-import { selectExcludedUserIds } from '../matching/conditions';
 import { deleteChatNotification } from '../notifications/inbox';
 import { getParty, lockOrder, type OrderRow } from '../orders/access';
 import { notifyOtherParties } from '../orders/orderNotifications';
 import { publishEvents } from '../realtime/events';
 import { attachPhotos } from '../uploads/attachments';
+import { IS_CHAT_CLOSED } from './closing';
 import { canReadChat, getOwnThread } from './threads';
 
 const sequenceCursorSchema = z.tuple([z.coerce.number().pipe(z.int32())]);
@@ -30,20 +30,15 @@ function convertToChatMessage(message: Row<'messages'>): ChatMessage {
   return { ...message, createdAt: message.createdAt.toISOString() };
 }
 
-/** A closed order keeps its chat for warranty questions, unless a party blocks or has left. */
-async function assertChatIsOpen(
-  { db, userId }: UserContext,
-  order: OrderRow,
-  counterpartId: string,
-): Promise<void> {
+async function assertChatIsOpen({ db }: UserContext, order: OrderRow): Promise<void> {
+  // Saves the query for nearly every message.
   if (isOrderActive(order.status)) return;
-  await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', counterpartId)
-    .where('deletedAt', 'is', null)
-    .where('id', '<>', sql<string>`all(${selectExcludedUserIds(userId)})`)
-    .executeTakeFirstOrThrow(() => new ApiError('chat_closed'));
+  const { isChatClosed } = await db
+    .selectFrom('orders')
+    .select(IS_CHAT_CLOSED.as('isChatClosed'))
+    .where('id', '=', order.id)
+    .executeTakeFirstOrThrow();
+  if (isChatClosed) throw new ApiError('chat_closed');
 }
 
 async function assertWithinSendLimit({ db, now, userId }: UserContext): Promise<void> {
@@ -72,7 +67,7 @@ export async function sendMessage(
   if (earlierMessage) return convertToChatMessage(earlierMessage);
 
   const thread = await getOwnThread(context, orderId);
-  await assertChatIsOpen(context, order, thread.counterpartId);
+  await assertChatIsOpen(context, order);
   await assertWithinSendLimit(context);
   await attachPhotos(context, { purpose: 'chat', subjectId: orderId, fieldName: 'photoUrl' }, [
     input.photoUrl,

@@ -1,4 +1,9 @@
-import type { ChatThread, Page, PageQuery } from '@jianglin/contract';
+import {
+  ACTIVE_ORDER_STATUSES,
+  type ChatThread,
+  type Page,
+  type PageQuery,
+} from '@jianglin/contract';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
@@ -57,7 +62,8 @@ const threadsQuery = precompilePagedQuery(
             .whereRef('sequence', '=', 'lastSequence'),
         ).as('lastMessage'),
       ])
-      .where('userId', '=', userId),
+      .where('userId', '=', userId)
+      .where(sql<boolean>`(last_sequence > 0 or orders.status = any(${ACTIVE_ORDER_STATUSES}))`),
   {
     columns: ['updatedAt', 'orderId'],
     direction: 'desc',

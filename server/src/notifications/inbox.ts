@@ -4,6 +4,7 @@ import {
   NOTIFICATION_TYPES,
   type NotificationCategory,
   type NotificationQuery,
+  type NotificationSelection,
   type Page,
 } from '@jianglin/contract';
 import { sql } from 'kysely';
@@ -48,17 +49,19 @@ export function listNotifications(
   return notificationsQuery.fetchPage({ ...context, types, isUnreadOnly }, cursor);
 }
 
-/** Marks every unread notification when `ids` is undefined. */
 export async function markNotificationsRead(
   { db, now, userId }: UserContext,
-  ids: string[] | undefined,
+  { ids, types, requestId }: NotificationSelection,
 ): Promise<void> {
-  const unread = db
+  let unread = db
     .updateTable('notifications')
     .set({ readAt: now })
     .where('userId', '=', userId)
     .where('readAt', 'is', null);
-  await (ids ? unread.where('id', '=', matchAnyId(ids)) : unread).execute();
+  if (ids) unread = unread.where('id', '=', matchAnyId(ids));
+  if (types) unread = unread.where(sql<boolean>`type = any(${types}::text[])`);
+  if (requestId) unread = unread.where('requestId', '=', requestId);
+  await unread.execute();
 }
 
 export async function markChatNotificationsRead(
@@ -91,7 +94,7 @@ export async function deleteChatNotification(
 
 /** The rows stay, so that editing a request does not announce the same job again. */
 export async function dismissNotifications(context: UserContext, ids: string[]): Promise<void> {
-  await markNotificationsRead(context, ids);
+  await markNotificationsRead(context, { ids });
   await context.db
     .updateTable('notifications')
     .set({ isDismissed: true })

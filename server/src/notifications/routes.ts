@@ -4,7 +4,7 @@ import { dismissNotifications, getBadges, listNotifications, markNotificationsRe
 
 export const notificationRoutes = {
   listNotifications: (context, { query }) => listNotifications(context, query),
-  markNotificationsRead: (context, { body }) => markNotificationsRead(context, body.ids),
+  markNotificationsRead: (context, { body }) => markNotificationsRead(context, body),
   dismissNotifications: (context, { body }) => dismissNotifications(context, body.ids),
   getBadges: (context) => getBadges(context),
   registerDevice: (context, { body }) => registerDevice(context, body),

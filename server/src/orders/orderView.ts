@@ -10,6 +10,7 @@ import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 
+import { IS_CHAT_CLOSED } from '../chat/closing';
 import type { QueryContext, Serializable, UserContext } from '../core/context';
 import { selectDisplayName } from '../core/displayName';
 import { createNotFoundError } from '../core/errors';
@@ -54,6 +55,7 @@ const orderQuery = precompileQuery((context: QueryContext<{ orderId: string }>) 
       jsonArrayFrom(changes.orderBy('id')).as('changes'),
       jsonArrayFrom(reports.orderBy('id')).as('reports'),
       jsonObjectFrom(selectReviews(context).where('orderId', '=', orderId)).as('review'),
+      IS_CHAT_CLOSED.as('isChatClosed'),
       unreadMessageCount.as('unreadMessageCount'),
       counterpartReadSequence.as('counterpartReadSequence'),
     ])

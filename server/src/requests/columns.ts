@@ -64,7 +64,10 @@ export function selectOrderSummary(
       'id', orders.id, 'status', orders.status, 'priceCny', orders.price_cny,
       'timePref', orders.time_pref, 'slotDate', orders.slot_date, 'slotPart', orders.slot_part,
       'counterpartName', ${selectDisplayName('users', language)},
-      'hasReview', (select id from reviews where order_id = orders.id) is not null)
+      'hasReview', (select id from reviews where order_id = orders.id) is not null,
+      'hasProposalToAnswer', (
+        select proposed_by from order_changes where order_id = orders.id and status = 'open'
+      ) is not distinct from ${sql.lit(counterpart)})
     from users where users.id = ${sql.ref(`orders.${counterpart}Id`)})`;
 }
 

@@ -241,4 +241,20 @@ describe('access', () => {
     await customer.callRoute('blockUser', { body: { userId: worker.id } });
     expect((await workerChat.sendMessage('在吗')).error.code).toBe('chat_closed');
   });
+
+  test('the order says when an account deletion has closed its chat', async () => {
+    await changeStatus(customer, orderId, 'cancelled', '不修了');
+
+    expect((await getOrder(worker, orderId)).isChatClosed).toBe(false);
+    await customer.callRoute('deleteMe');
+    expect((await getOrder(worker, orderId)).isChatClosed).toBe(true);
+  });
+
+  test('a closed order is in the thread list only once it has a message', async () => {
+    await changeStatus(customer, orderId, 'cancelled', '不修了');
+
+    expect((await customer.callRoute('listThreads')).items).toEqual([]);
+    await workerChat.sendMessage('为什么');
+    expect((await customer.callRoute('listThreads')).items).toMatchObject([{ orderId }]);
+  });
 });

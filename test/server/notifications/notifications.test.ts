@@ -192,6 +192,26 @@ describe('the inbox', () => {
     expect(await countUnread()).toBe(0);
   });
 
+  test("marks only one request's notifications as read", async () => {
+    await publishJob();
+    await publishJob();
+    const [{ requestId }] = await listInbox(worker);
+
+    await worker.callRoute('markNotificationsRead', { body: { requestId } });
+
+    expect((await listInbox(worker)).filter(({ readAt }) => readAt)).toMatchObject([{ requestId }]);
+  });
+
+  test('marks only the given types as read', async () => {
+    await publishJob();
+
+    await worker.callRoute('markNotificationsRead', { body: { types: ['new_job'] } });
+
+    expect((await listInbox(worker)).filter(({ readAt }) => readAt)).toMatchObject([
+      { type: 'new_job' },
+    ]);
+  });
+
   test.each([
     ['unread', 'new_job'],
     ['newJobs', 'new_job'],

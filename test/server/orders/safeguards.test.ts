@@ -5,8 +5,10 @@ import { advanceOrder } from '@/dev/api/scenarios';
 import {
   acceptChange,
   changeStatus,
+  getJob,
   getOrder,
   getPhotoStatus,
+  getRequest,
   listNotificationTypes,
   proposeChange,
   uploadJpeg,
@@ -38,6 +40,13 @@ describe('the price lock', () => {
     expect((await getOrder(customer, order.id)).priceCny).toBe(180);
     await acceptChange(customer, change.id);
     expect((await getOrder(customer, order.id)).priceCny).toBe(260);
+  });
+
+  test("an open proposal shows in the other party's order summary only", async () => {
+    await proposeChange(worker, order.id, { priceCny: 260 });
+
+    expect((await getRequest(customer, order.requestId)).order.hasProposalToAnswer).toBe(true);
+    expect((await getJob(worker, order.requestId)).order.hasProposalToAnswer).toBe(false);
   });
 
   test('the order keeps every figure', async () => {
