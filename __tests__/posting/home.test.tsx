@@ -1,12 +1,32 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { buildPage, buildRequest, IDS } from '@/test/fakes/records';
+import {
+  buildOrderSummary,
+  buildPage,
+  buildRequest,
+  createSampleId,
+  IDS,
+} from '@/test/fakes/records';
 import { renderApp } from '@/test/fakes/renderApp';
 import { fillField, pressControl } from './postingSteps';
 
 test('Home lists an active request', async () => {
   await renderApp({ answers: { listRequests: buildPage([buildRequest()]) } });
-  expect(await screen.findByText(buildRequest().description)).toBeOnTheScreen();
+  expect(await screen.findByText('No quotes yet')).toBeOnTheScreen();
+});
+
+test('Home shows the two requests that wait for the customer ahead of newer ones', async () => {
+  const requests = [
+    { order: buildOrderSummary() },
+    { responseCount: 0 },
+    { responseCount: 2 },
+    { order: buildOrderSummary({ hasProposalToAnswer: true, counterpartName: 'Wang' }) },
+  ].map((fields, index) => buildRequest({ id: createSampleId(index + 1), ...fields }));
+  await renderApp({ answers: { listRequests: buildPage(requests) } });
+
+  expect(await screen.findByText('Answer Wang’s proposal')).toBeOnTheScreen();
+  expect(screen.getByText('2 quotes to choose from')).toBeOnTheScreen();
+  expect(screen.queryByText('No quotes yet')).toBeNull();
 });
 
 test('a search by symptom opens Post Request with the trade selected', async () => {

@@ -9,7 +9,9 @@ import { RowText } from '@/components/ui/RowText';
 import { Section } from '@/components/ui/Section';
 import { Skeleton, SkeletonRow } from '@/components/ui/Skeleton';
 import { useOpenTab } from '@/hooks/useAppNavigation';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRequests } from '@/hooks/useRequests';
+import { sortRequestsByPriority } from '@/lib/requestPriority';
 
 const MAX_CARD_COUNT = 2;
 
@@ -17,6 +19,7 @@ const MAX_CARD_COUNT = 2;
 export function ActiveOrders(): ReactNode {
   const { t } = useTranslation();
   const openTab = useOpenTab();
+  const isOnline = useIsOnline();
   const { data: requests, isLoading, refetch } = useRequests('active');
 
   if (isLoading) {
@@ -33,7 +36,7 @@ export function ActiveOrders(): ReactNode {
       <Banner
         tone="info"
         message={t('customer.home.ordersUnavailable')}
-        action={{ label: t('common.ui.retry'), onPress: refetch }}
+        action={isOnline ? { label: t('common.ui.retry'), onPress: refetch } : undefined}
       />
     );
   }
@@ -49,17 +52,14 @@ export function ActiveOrders(): ReactNode {
     );
   }
 
-  const assignedFirst = [
-    ...requests.filter(({ order }) => order),
-    ...requests.filter(({ order }) => !order),
-  ];
+  const shownRequests = sortRequestsByPriority(requests).slice(0, MAX_CARD_COUNT);
   return (
     <Section
       title={t('customer.home.activeOrders')}
       action={{ label: t('customer.home.seeAll'), onPress: () => openTab('MyRequests') }}
     >
-      {assignedFirst.slice(0, MAX_CARD_COUNT).map((request) => (
-        <RequestCard key={request.id} request={request} />
+      {shownRequests.map((request) => (
+        <RequestCard key={request.id} request={request} isCompact />
       ))}
     </Section>
   );

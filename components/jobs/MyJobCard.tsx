@@ -16,13 +16,15 @@ export const MyJobCard = memo(function MyJobCard({ job }: { job: JobDetail }): R
   const place = `${formatDistance(job.distanceKm, job.isApproximate)} · ${formatDistrict(job.district)}`;
 
   if (order) {
+    const name = order.counterpartName;
     return (
       <RequestCardFrame
         request={job}
         statusChip={<OrderStatusChip status={order.status} />}
         timeWindow={order}
         place={place}
-        footerText={order.counterpartName}
+        footerText={order.hasProposalToAnswer ? t('requests.card.answerProposal', { name }) : name}
+        isFooterHighlighted={order.hasProposalToAnswer}
         priceText={formatMoney(order.priceCny)}
         onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
       />

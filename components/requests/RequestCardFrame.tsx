@@ -24,7 +24,35 @@ interface RequestCardFrameProps {
   /** Draws `footerText` in the accent colour, when the user has something to do. */
   isFooterHighlighted?: boolean;
   priceText?: string;
+  /** Leaves out the description, time, place and photo. */
+  isCompact?: boolean;
   onPress: () => void;
+}
+
+function CardDetails({
+  request,
+  timeWindow,
+  place,
+}: Pick<RequestCardFrameProps, 'request' | 'timeWindow' | 'place'>): ReactNode {
+  const { t } = useTranslation();
+  const { formatTimeWindow } = useFormat();
+  const [photoUrl] = request.photoUrls;
+  return (
+    <View className="flex-row gap-3">
+      <View className="flex-1 gap-1.5">
+        <Text numberOfLines={2}>{request.description}</Text>
+        <InfoRow icon={CalendarClock} text={formatTimeWindow(timeWindow)} />
+        <InfoRow icon={MapPin} text={place} numberOfLines={1} />
+      </View>
+      {photoUrl ? (
+        <Photo
+          photo={photoUrl}
+          label={t('photos.photo', { position: 1 })}
+          className="size-16 rounded-xl"
+        />
+      ) : null}
+    </View>
+  );
 }
 
 export function RequestCardFrame({
@@ -35,29 +63,18 @@ export function RequestCardFrame({
   footerText,
   isFooterHighlighted = false,
   priceText,
+  isCompact = false,
   onPress,
 }: RequestCardFrameProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatTimeWindow } = useFormat();
-  const [photoUrl] = request.photoUrls;
   return (
-    <Card onPress={onPress} className="gap-3">
+    <Card onPress={onPress} className={isCompact ? 'gap-2' : 'gap-3'}>
       <RequestCardHeader request={request} chip={statusChip} />
-      <View className="flex-row gap-3">
-        <View className="flex-1 gap-1.5">
-          <Text numberOfLines={2}>{request.description}</Text>
-          <InfoRow icon={CalendarClock} text={formatTimeWindow(timeWindow)} />
-          <InfoRow icon={MapPin} text={place} numberOfLines={1} />
-        </View>
-        {photoUrl ? (
-          <Photo
-            photo={photoUrl}
-            label={t('photos.photo', { position: 1 })}
-            className="size-16 rounded-xl"
-          />
-        ) : null}
-      </View>
-      <Divider />
+      {!isCompact && (
+        <>
+          <CardDetails request={request} timeWindow={timeWindow} place={place} />
+          <Divider />
+        </>
+      )}
       <View className="flex-row items-center gap-2">
         <Text
           weight={isFooterHighlighted ? 'semibold' : 'medium'}
