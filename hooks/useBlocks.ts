@@ -2,8 +2,8 @@ import type { Block } from '@jianglin/contract';
 import { usePagedRouteQuery, type PagedQuery } from './usePagedRouteQuery';
 import { useRouteMutation, type RouteMutation } from './useRouteMutation';
 
-/** A block withdraws open quotes and changes who is matched. */
-const BLOCK_TOPICS = ['account', 'requests', 'jobs'] as const;
+/** A block withdraws open quotes, changes who is matched and closes the chats of past orders. */
+const BLOCK_TOPICS = ['account', 'requests', 'jobs', 'orders'] as const;
 
 export function useBlocks(): PagedQuery<Block> {
   return usePagedRouteQuery('listBlocks', {});

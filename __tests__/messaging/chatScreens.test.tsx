@@ -50,6 +50,16 @@ test("a refused message shows the reason in the user's language", async () => {
   expect(await screen.findByText(`Not sent: ${ERRORS.chat_limit.en}`)).toBeOnTheScreen();
 });
 
+test('a closed chat has a notice in place of the composer', async () => {
+  await renderApp({
+    path: CHAT_PATH,
+    answers: { getOrder: buildOrder({ status: 'completed', isChatClosed: true }) },
+  });
+
+  expect(await screen.findByText(/^This chat is closed/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
 test('a refused message can be resent', async () => {
   const { socket } = await renderRefusedMessage();
   socket.emitWithAck.mockImplementationOnce(async (_event, input: ChatSendInput) => ({

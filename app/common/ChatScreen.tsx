@@ -1,9 +1,11 @@
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChatHeader } from '@/components/chat/ChatHeader';
 import { Composer } from '@/components/chat/Composer';
 import { ConnectionStrip } from '@/components/chat/ConnectionStrip';
 import { ConversationView } from '@/components/chat/ConversationView';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { Screen } from '@/components/ui/Screen';
 import { useConversation } from '@/hooks/useChat';
 import { useOrder } from '@/hooks/useOrders';
@@ -16,7 +18,8 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
   const order = useOrder(orderId).data;
   const conversation = useConversation(orderId);
   const { items, syncError } = conversation;
-  const canWrite = !isClientError(syncError) && order?.viewerRole !== 'operator';
+  const isClosed = order?.isChatClosed ?? false;
+  const canWrite = !isClosed && !isClientError(syncError) && order?.viewerRole !== 'operator';
   const counterpart = order
     ? order[order.viewerRole === 'worker' ? 'customer' : 'worker']
     : { displayName: t('chat.title'), avatarUrl: null };
@@ -28,11 +31,18 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
       background="wash"
       header={<ChatHeader orderId={orderId} order={order} counterpart={counterpart} />}
       banner={canWrite && <ConnectionStrip isOutdated={syncError !== null && items.length > 0} />}
-      footer={canWrite && <Composer orderId={orderId} order={order} />}
+      footer={
+        isClosed ? (
+          <InfoRow icon={Lock} text={t('chat.closed')} />
+        ) : (
+          canWrite && <Composer orderId={orderId} order={order} />
+        )
+      }
     >
       <ConversationView
         orderId={orderId}
         conversation={conversation}
+        canWrite={canWrite}
         counterpart={counterpart}
         counterpartReadSequence={order?.counterpartReadSequence ?? 0}
       />

@@ -9,8 +9,12 @@ import { ChatSkeleton } from './ChatSkeleton';
 import { HistoryStart } from './HistoryStart';
 import { MessageList } from './MessageList';
 
+interface ConversationViewProps extends ComponentProps<typeof MessageList> {
+  canWrite: boolean;
+}
+
 /** The message list, or the loading, empty, error or offline state that replaces it. */
-export function ConversationView(listProps: ComponentProps<typeof MessageList>): ReactNode {
+export function ConversationView({ canWrite, ...listProps }: ConversationViewProps): ReactNode {
   const { t } = useTranslation();
   const { conversation } = listProps;
   const { items, syncedSequence, syncError, isSyncing, fetchLatestPage } = conversation;
@@ -31,8 +35,8 @@ export function ConversationView(listProps: ComponentProps<typeof MessageList>):
             <EmptyState
               icon={MessageCircle}
               tone="success"
-              title={t('chat.empty.title')}
-              message={t('chat.empty.message')}
+              title={t(canWrite ? 'chat.empty.title' : 'chat.empty.readOnlyTitle')}
+              message={canWrite ? t('chat.empty.message') : undefined}
             />
           </>
         )}

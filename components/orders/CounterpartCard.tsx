@@ -69,7 +69,7 @@ export function CounterpartCard({ order }: { order: Order }): ReactNode {
   const dialNumber = useDialer();
   const { relay, unreadMessageCount: unreadCount } = order;
   const counterpart = order.viewerRole === 'customer' ? 'worker' : 'customer';
-  const label = t('orders.contact.chat');
+  const label = t(order.isChatClosed ? 'orders.contact.chatHistory' : 'orders.contact.chat');
   return (
     <Card aria-label={t(`orders.actor.${counterpart}`)} className="gap-3">
       {counterpart === 'worker' ? (

@@ -23,7 +23,12 @@ export const chat: typeof zh = {
   loadEarlier: 'Load earlier messages',
   notice:
     'A new price or time counts only once it is proposed and accepted in the order. Our staff can read this chat after a dispute or report.',
-  empty: { title: 'Say hello', message: 'Agree when to meet and how to get in, or send a photo.' },
+  empty: {
+    title: 'Say hello',
+    message: 'Agree when to meet and how to get in, or send a photo.',
+    readOnlyTitle: 'No messages',
+  },
+  closed: 'This chat is closed. For help with the order, call the hotline.',
   composer: {
     label: 'Message',
     placeholder: 'Message',

@@ -109,6 +109,7 @@ export const orders: typeof zh = {
   contact: {
     customer: 'Customer',
     chat: 'Chat',
+    chatHistory: 'Chat history',
     call: 'Call',
     relayHint: 'Calls are relayed, so both numbers stay private. Extension {{extension}}',
     moreTrades: '+{{tradeCount}}',

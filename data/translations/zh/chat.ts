@@ -21,7 +21,12 @@ export const chat = {
   loadEarlier: '查看更早的消息',
   notice:
     '改价或改时间，请在订单里发起，对方同意才算数。发生争议或投诉时，平台可以查看这里的记录。',
-  empty: { title: '打个招呼吧', message: '说说几点上门、怎么进小区，也可以发照片。' },
+  empty: {
+    title: '打个招呼吧',
+    message: '说说几点上门、怎么进小区，也可以发照片。',
+    readOnlyTitle: '没有聊天记录',
+  },
+  closed: '对话已关闭，不能再发消息。售后问题请联系客服。',
   composer: {
     label: '消息内容',
     placeholder: '发消息',

@@ -80,6 +80,7 @@ export const orders = {
   contact: {
     customer: '客户',
     chat: '发消息',
+    chatHistory: '聊天记录',
     call: '打电话',
     relayHint: '电话经平台转接，双方号码保密。分机号 {{extension}}',
     moreTrades: '+{{tradeCount}}',
