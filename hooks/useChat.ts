@@ -1,10 +1,9 @@
 import type { ChatThread } from '@jianglin/contract';
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useConnection } from '@/providers/SessionProvider';
 import { listChatItems, type ChatItem } from '@/services/chat/chatItems';
 import type { Conversation, ConversationState } from '@/services/chat/conversation';
+import { useIsScreenVisible } from './useIsScreenVisible';
 import { useOutgoingMessages } from './useOutbox';
 import { usePagedRouteQuery, type PagedQuery } from './usePagedRouteQuery';
 import { useRouteMutation } from './useRouteMutation';
@@ -58,11 +57,10 @@ export function useIsReconnecting(): boolean {
 
 /** Marks messages up to `sequence` as read, once this screen is in front. Zero marks nothing. */
 export function useMarkMessagesRead(orderId: string, sequence: number): void {
-  const isScreenFocused = useIsFocused();
-  const isAppFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isVisible = useIsScreenVisible();
   const isConnected = useIsChatConnected();
   const { mutate } = useRouteMutation('markMessagesRead', ['threads', 'notifications']);
-  const canMark = isScreenFocused && isAppFocused && isConnected && sequence > 0;
+  const canMark = isVisible && isConnected && sequence > 0;
 
   useEffect(() => {
     // A failed call is repeated by the next message, reconnection or visit.

@@ -4,6 +4,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { AppScreen } from '@/components/common/AppScreen';
+import { NotificationReadMarker } from '@/components/notifications/NotificationReadMarker';
 import { CompletedOrderActions } from '@/components/orders/CompletedOrderActions';
 import { OrderSections } from '@/components/orders/OrderSections';
 import { PartyOrderScreen } from '@/components/orders/PartyOrderScreen';
@@ -54,6 +55,7 @@ function OrderDetail({ order }: { order: PartyOrder }): ReactNode {
       footer={renderFooter()}
       scrollRef={scrollRef}
     >
+      <NotificationReadMarker screen="order" requestId={order.requestId} />
       <OrderSections order={order} />
       <TransitionButtons choices={cancelChoices} transitions={transitions} />
       <TransitionSheets order={order} transitions={transitions} />

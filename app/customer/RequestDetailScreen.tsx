@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppScreen } from '@/components/common/AppScreen';
 import { QueryScreen } from '@/components/common/QueryScreen';
+import { NotificationReadMarker } from '@/components/notifications/NotificationReadMarker';
 import { PriceGuide } from '@/components/pricing/PriceGuide';
 import { ReceivedQuotes } from '@/components/quotes/ReceivedQuotes';
 import { HotlinePrompt } from '@/components/requests/HotlinePrompt';
@@ -41,6 +42,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
     const hasQuotes = request.responses.length > 0;
     return (
       <AppScreen title={title} footer={renderFooter(request)}>
+        <NotificationReadMarker screen="request" requestId={request.id} />
         <View className="gap-3">
           <RequestStatusPanel request={request} />
           {isOpen && !hasQuotes && (

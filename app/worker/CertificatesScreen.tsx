@@ -8,6 +8,7 @@ import { CertificateCard } from '@/components/certificates/CertificateCard';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppScreen } from '@/components/common/AppScreen';
 import { PagedList } from '@/components/common/PagedList';
+import { NotificationReadMarker } from '@/components/notifications/NotificationReadMarker';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useCertificates, useDeleteCertificate } from '@/hooks/useCertificates';
 import { useConfirmation } from '@/providers/DialogProvider';
@@ -41,6 +42,7 @@ export function CertificatesScreen(): ReactNode {
         />
       }
     >
+      <NotificationReadMarker screen="certificates" />
       <PagedList
         query={certificates}
         getKey={(certificate) => certificate.id}

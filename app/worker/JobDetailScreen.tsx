@@ -9,6 +9,7 @@ import { QuoteEditor } from '@/components/jobs/QuoteEditor';
 import { SentQuote } from '@/components/jobs/SentQuote';
 import { SentQuoteAction } from '@/components/jobs/SentQuoteAction';
 import { FlagButton } from '@/components/moderation/FlagButton';
+import { NotificationReadMarker } from '@/components/notifications/NotificationReadMarker';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useGoBack, useSwitchRole } from '@/hooks/useAppNavigation';
 import { useJob } from '@/hooks/useJobs';
@@ -23,11 +24,11 @@ function isJobUnavailable(error: unknown): boolean {
   return isClientError(error) && (error.code === 'request_not_open' || error.code === 'not_found');
 }
 
-export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactNode {
+function JobPage({ requestId }: { requestId: string }): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const switchRole = useSwitchRole();
-  const jobQuery = useJob(route.params.requestId);
+  const jobQuery = useJob(requestId);
   const job = isClientError(jobQuery.error) ? undefined : jobQuery.data;
 
   if (job && canQuote(job)) return <QuoteEditor job={job} />;
@@ -58,5 +59,15 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactNode 
         </QueryView>
       )}
     </AppScreen>
+  );
+}
+
+export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactNode {
+  const { requestId } = route.params;
+  return (
+    <>
+      <NotificationReadMarker screen="job" requestId={requestId} />
+      <JobPage requestId={requestId} />
+    </>
   );
 }

@@ -15,6 +15,22 @@ test('a notification opens its screen and becomes read', async ({ server, openAp
   await expect(page.getByText("You're up to date")).toBeVisible();
 });
 
+test("opening an order marks its notifications as read, and no other request's", async ({
+  server,
+  openApp,
+}) => {
+  const { customer } = await createOrder(server, { status: 'in_progress' });
+  await createQuotedRequest(server, { customer });
+  const page = await openApp({ account: customer });
+  await expect(page.getByRole('button', { name: 'Notifications, 3 unread' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'In progress' }).click();
+  await page.getByRole('heading', { name: 'Work is under way' }).waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('button', { name: 'Notifications, 1 unread' })).toBeVisible();
+});
+
 test('the inbox is filtered, marked read and emptied', async ({ server, openApp }) => {
   const { customer } = await createOrder(server, { status: 'in_progress' });
   const page = await openApp({ account: customer, path: 'inbox' });
