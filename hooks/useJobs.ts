@@ -8,10 +8,6 @@ import { useRouteQuery, useSetRouteData } from './useRouteQuery';
 
 type JobQuery = Pick<UseQueryResult<JobDetail>, 'data' | 'error' | 'isFetching' | 'refetch'>;
 
-export function useFeed(): PagedQuery<Job> {
-  return usePagedRouteQuery('listFeed', {});
-}
-
 export function useFeedSummary(): UseQueryResult<RouteResponse<'getFeedSummary'>> {
   return useRouteQuery('getFeedSummary', {});
 }

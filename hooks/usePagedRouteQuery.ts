@@ -1,6 +1,6 @@
 import type { Page, RouteResponse } from '@jianglin/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useConnection } from '@/providers/SessionProvider';
 import type { RouteRequest } from '@/services/api/client';
 import { createRouteQueryKey, type QueryRouteName } from '@/services/api/queryTopics';
@@ -19,10 +19,18 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
-/** Reads a list route page by page. A null `request` disables the query. */
+export function createPagedQueryKey(name: PagedRouteName, request: object | null): QueryKey {
+  return [...createRouteQueryKey(name, request), 'pages'];
+}
+
+/**
+ * Reads a list route page by page. A null `request` disables the query. A page that
+ * `findReusablePage` returns is not fetched.
+ */
 export function usePagedRouteQuery<Name extends PagedRouteName>(
   name: Name,
   request: RouteRequest<Name> | null,
+  findReusablePage?: (cursor: string) => Page<PageItem<Name>> | undefined,
 ): PagedQuery<PageItem<Name>> {
   const { api } = useConnection();
 
@@ -34,8 +42,9 @@ export function usePagedRouteQuery<Name extends PagedRouteName>(
   }
 
   return useInfiniteQuery({
-    queryKey: [...createRouteQueryKey(name, request), 'pages'],
-    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    queryKey: createPagedQueryKey(name, request),
+    queryFn: ({ pageParam, signal }) =>
+      findReusablePage?.(pageParam) ?? fetchPage(pageParam, signal),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<PageItem<Name>>,

@@ -11,10 +11,16 @@ import { isClientError } from '@/services/api/apiError';
 import { QueryView } from './QueryView';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 20 };
+/** Far enough from the end that the next page arrives before a fast scroll reaches it. */
+const PREFETCH_VIEWPORT_COUNT = 2;
 
 interface PagedListProps<Item> {
   /** `data` may be replaced by rows derived from the query's items. */
-  query: Omit<PagedQuery<unknown>, 'data'> & { data: Item[] | undefined };
+  query: Omit<PagedQuery<unknown>, 'data'> & {
+    data: Item[] | undefined;
+    /** Receives the index of the first row on screen. */
+    setVisibleIndex?: (itemIndex: number) => void;
+  };
   getKey: (item: Item) => string;
   renderItem: (item: Item, previousItem: Item | undefined) => ReactNode;
   empty: ReactNode;
@@ -80,7 +86,10 @@ export function PagedList<Item>({
       refreshing={isRefreshing && isOnline}
       onRefresh={handleRefresh}
       onEndReached={handleEndReached}
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={PREFETCH_VIEWPORT_COUNT}
+      onViewableItemsChanged={({ viewableItems: [firstRow] }) => {
+        if (firstRow) query.setVisibleIndex?.(firstRow.index ?? 0);
+      }}
       ListHeaderComponent={
         <View>
           {header ? <View className="gap-4 pb-4">{header}</View> : null}
