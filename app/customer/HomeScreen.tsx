@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -16,7 +16,7 @@ import { Section } from '@/components/ui/Section';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCatalogue } from '@/hooks/useCatalogue';
 
-function HomeOverview(): ReactNode {
+const HomeOverview = memo(function HomeOverview(): ReactNode {
   const { t } = useTranslation();
   const catalogueQuery = useCatalogue();
   return (
@@ -34,24 +34,28 @@ function HomeOverview(): ReactNode {
       <HotlineButton />
     </>
   );
-}
+});
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
 
-  function handleQueryChange(text: string): void {
+  const handleQueryChange = useCallback((text: string) => {
     setQuery(text);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }
+  }, []);
 
-  function handleResultSelect(tradeId: string): void {
-    Keyboard.dismiss();
-    navigation.navigate('PostRequest', { tradeId });
-    handleQueryChange('');
-  }
+  const handleResultSelect = useCallback(
+    (tradeId: string) => {
+      Keyboard.dismiss();
+      navigation.navigate('PostRequest', { tradeId });
+      handleQueryChange('');
+    },
+    [navigation, handleQueryChange],
+  );
 
   const header = (
     <View className="gap-3 px-4 pb-2 pt-2">
@@ -66,8 +70,8 @@ export function HomeScreen(): ReactNode {
   );
   return (
     <AppScreen isTab header={header} scrollRef={scrollRef}>
-      {query.trim() ? (
-        <TradeSearchResults query={query} onSelect={handleResultSelect} />
+      {deferredQuery.trim() ? (
+        <TradeSearchResults query={deferredQuery} onSelect={handleResultSelect} />
       ) : (
         <HomeOverview />
       )}

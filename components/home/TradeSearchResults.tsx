@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QueryView } from '@/components/common/QueryView';
@@ -13,7 +13,10 @@ interface TradeSearchResultsProps {
   onSelect: (tradeId: string) => void;
 }
 
-export function TradeSearchResults({ query, onSelect }: TradeSearchResultsProps): ReactNode {
+export const TradeSearchResults = memo(function TradeSearchResults({
+  query,
+  onSelect,
+}: TradeSearchResultsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <QueryView query={useCatalogue()} skeleton={<CardListSkeleton />}>
@@ -28,4 +31,4 @@ export function TradeSearchResults({ query, onSelect }: TradeSearchResultsProps)
       }}
     </QueryView>
   );
-}
+});

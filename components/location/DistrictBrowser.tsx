@@ -1,5 +1,5 @@
 import { findDistrict, type District } from '@jianglin/contract';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -52,7 +52,7 @@ interface DistrictBrowserProps {
   onSelect: (district: District) => void;
 }
 
-export function DistrictBrowser({
+export const DistrictBrowser = memo(function DistrictBrowser({
   initialCityCode,
   nearbyDistricts,
   onSelect,
@@ -116,4 +116,4 @@ export function DistrictBrowser({
       ItemSeparatorComponent={Divider}
     />
   );
-}
+});

@@ -1,20 +1,14 @@
 import type { District } from '@jianglin/contract';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Divider } from '@/components/ui/Divider';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
-import { SheetList } from '@/components/ui/SheetList';
 import { useLastCity } from '@/hooks/useLastCity';
-import { searchDistricts } from '@/lib/search/districtSearch';
 import { DistrictBrowser } from './DistrictBrowser';
-import { DistrictRow } from './DistrictRow';
+import { DistrictSearchResults } from './DistrictSearchResults';
 
-interface DistrictPickerSheetProps {
-  isOpen: boolean;
+interface DistrictPickerProps {
   onClose: () => void;
   onSelect: (district: District) => void;
   nearbyDistricts: readonly District[];
@@ -22,32 +16,29 @@ interface DistrictPickerSheetProps {
   notice: ReactNode;
 }
 
-export function DistrictPickerSheet({
-  isOpen,
+/** Holds the query below the Sheet, so that a keystroke does not re-render the Sheet. */
+function DistrictPicker({
   onClose,
   onSelect,
   nearbyDistricts,
   notice,
-}: DistrictPickerSheetProps): ReactNode {
+}: DistrictPickerProps): ReactNode {
   const { t } = useTranslation();
-  const lastCity = useLastCity();
+  const { value: lastCityCode, saveValue: saveLastCity } = useLastCity();
   const [query, setQuery] = useState('');
-  const results = useMemo(() => (query.trim() ? searchDistricts(query) : null), [query]);
+  const deferredQuery = useDeferredValue(query.trim());
 
-  function handleSelect(district: District): void {
-    lastCity.saveValue(district.cityCode);
-    onSelect(district);
-    onClose();
-  }
+  const handleSelect = useCallback(
+    (district: District) => {
+      saveLastCity(district.cityCode);
+      onSelect(district);
+      onClose();
+    },
+    [saveLastCity, onSelect, onClose],
+  );
 
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      onClosed={() => setQuery('')}
-      title={t('location.picker.title')}
-      size="tall"
-    >
+    <>
       <View className="gap-3 px-4 pb-3">
         <SearchField
           label={t('location.picker.search')}
@@ -55,30 +46,34 @@ export function DistrictPickerSheet({
           value={query}
           onChangeText={setQuery}
         />
-        {!results && notice}
+        {!deferredQuery && notice}
       </View>
-      {results ? (
-        <SheetList
-          key={query}
-          data={results}
-          keyExtractor={(district) => district.code}
-          renderItem={({ item }) => <DistrictRow district={item} onSelect={handleSelect} />}
-          ItemSeparatorComponent={Divider}
-          ListEmptyComponent={
-            <EmptyState
-              icon={MapPinOff}
-              title={t('location.picker.noMatchTitle')}
-              message={t('location.picker.noMatchMessage')}
-            />
-          }
-        />
+      {deferredQuery ? (
+        <DistrictSearchResults query={deferredQuery} onSelect={handleSelect} />
       ) : (
         <DistrictBrowser
-          initialCityCode={lastCity.value}
+          initialCityCode={lastCityCode}
           nearbyDistricts={nearbyDistricts}
           onSelect={handleSelect}
         />
       )}
+    </>
+  );
+}
+
+export function DistrictPickerSheet({
+  isOpen,
+  ...pickerProps
+}: DistrictPickerProps & { isOpen: boolean }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={pickerProps.onClose}
+      title={t('location.picker.title')}
+      size="tall"
+    >
+      <DistrictPicker {...pickerProps} />
     </Sheet>
   );
 }

@@ -20,6 +20,8 @@ interface ScoredItem extends TradeSearchItem {
 
 /** Results that score below this fraction of the best score are noise. */
 const MIN_RELATIVE_SCORE = 0.45;
+/** Enough for the largest group. One letter alone matches most of the catalogue. */
+const MAX_RESULT_COUNT = 20;
 
 function scoreWholeQuery(query: Query, terms: WeightedTerm[]): number {
   return terms.reduce(
@@ -89,6 +91,7 @@ export function searchTrades(catalogue: Catalogue, text: string): TradeSearchRes
   const items = scoredItems
     .filter((item) => item.score >= bestScore * MIN_RELATIVE_SCORE)
     .sort((first, second) => second.score - first.score)
+    .slice(0, MAX_RESULT_COUNT)
     .map(({ trade, group }) => ({ trade, group }));
   return { hasMatch: true, items };
 }
