@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { type MetadataJson, parsePhoneNumberFromString } from 'libphonenumber-js/core';
 import { z } from 'zod';
 
 import type { LocalizedText } from '../language';
@@ -9,8 +9,15 @@ import {
   describeIntegerRange,
   VALIDATION_MESSAGES,
 } from '../messages/validationMessages';
+import chinaMobileMetadata from './chinaMobileMetadata.json';
 import { addIssue } from './issues';
 import { INVISIBLE_MARKS } from './text';
+
+/**
+ * China's part of the library's metadata, written by `npm run phone-metadata`, which keeps every
+ * other country out of the app's bundle. The cast is needed because JSON widens 'CN' to string.
+ */
+const PHONE_METADATA = chinaMobileMetadata as MetadataJson;
 
 const DIGIT_SEPARATORS = /[\s\u200d\u2010-\u2015\u2212().-]/g;
 const CURRENCY_AFFIXES = /^(¥|rmb|cny)|(元整?|块钱?|yuan|rmb|cny|¥)$/gi;
@@ -31,7 +38,7 @@ export function removeDigitSeparators(text: string): string {
 export function parseMobileNumber(text: string): string | undefined {
   const digits = removeDigitSeparators(text);
   if (!/^(\+86|0086|86)?\d{11}$/.test(digits)) return undefined;
-  const phoneNumber = parsePhoneNumberFromString(digits, 'CN');
+  const phoneNumber = parsePhoneNumberFromString(digits, 'CN', PHONE_METADATA);
   return phoneNumber?.country === 'CN' && phoneNumber.isValid() ? phoneNumber.number : undefined;
 }
 
