@@ -1,23 +1,20 @@
 import { execFileSync } from 'node:child_process';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
-function readConfig(apiUrl: string) {
-  return JSON.parse(
-    execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-      encoding: 'utf8',
-      stdio: 'pipe',
-      env: {
-        ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_PUBLIC_API_URL: apiUrl,
-        ANDROID_MAPS_API_KEY: 'test-maps-key',
-      },
-    }),
-  );
-}
+import createConfig from '../../app.config';
 
-const config = readConfig('https://api.example.com/');
+const config = JSON.parse(
+  execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+    encoding: 'utf8',
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_API_URL: 'https://api.example.com/',
+      ANDROID_MAPS_API_KEY: 'test-maps-key',
+    },
+  }),
+);
 const { infoPlist } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android.manifest;
 const usageKeys = Object.keys(infoPlist).filter((key) => key.includes('UsageDescription'));
@@ -63,6 +60,11 @@ test('the API address loses its trailing slash', () => {
   expect(config.extra.apiUrl).toBe('https://api.example.com');
 });
 
-test.each(['', 'api.example.com'])('the build stops when the API address is "%s"', (apiUrl) => {
-  expect(() => readConfig(apiUrl)).toThrow("EXPO_PUBLIC_API_URL must be the server's origin");
-});
+test.each(['', 'api.example.com', 'https://example.com/api'])(
+  'the build stops when the API address is "%s"',
+  (apiUrl) => {
+    vi.stubEnv('EXPO_PUBLIC_API_URL', apiUrl);
+
+    expect(createConfig).toThrow("EXPO_PUBLIC_API_URL must be the server's origin");
+  },
+);
