@@ -10,11 +10,13 @@ import { RefreshButton } from '@/components/common/RefreshButton';
 import { FeedCard } from '@/components/jobs/FeedCard';
 import { FeedHero } from '@/components/jobs/FeedHero';
 import { ResumeButton } from '@/components/jobs/ResumeButton';
+import { NotificationReadMarker } from '@/components/notifications/NotificationReadMarker';
 import { VerificationNotice } from '@/components/onboarding/VerificationNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useFeed, useFeedSummary, useStandingQuotes } from '@/hooks/useJobs';
+import { useFeed } from '@/hooks/useFeed';
+import { useFeedSummary, useStandingQuotes } from '@/hooks/useJobs';
 import { useMe } from '@/hooks/useMe';
 
 function FeedHeader({ leading }: { leading?: ReactNode }): ReactNode {
@@ -79,7 +81,7 @@ function PausedFeed({ profile }: { profile: WorkerProfile }): ReactNode {
   );
 }
 
-export function JobFeedScreen(): ReactNode {
+function FeedPage(): ReactNode {
   const { worker: profile } = useMe();
   if (profile?.verification === 'verified') {
     return profile.isPaused ? <PausedFeed profile={profile} /> : <ActiveFeed profile={profile} />;
@@ -91,5 +93,14 @@ export function JobFeedScreen(): ReactNode {
         reason={profile?.rejectReason}
       />
     </AppScreen>
+  );
+}
+
+export function JobFeedScreen(): ReactNode {
+  return (
+    <>
+      <NotificationReadMarker screen="feed" />
+      <FeedPage />
+    </>
   );
 }
