@@ -19,7 +19,7 @@ test('acceptance check 11: offline, requests are cached, Publish is disabled and
   const request = await publishRequest(server, customer);
   const page = await openApp({ account: customer });
   const requestCard = page.getByRole('button', { name: request.description });
-  await requestCard.waitFor();
+  await page.getByRole('heading', { name: 'Active orders' }).waitFor();
   await page.getByRole('tab', { name: 'Post Request' }).click();
   await getDescriptionField(page).fill(DESCRIPTION);
   await page.getByRole('button', { name: 'Back' }).click();
