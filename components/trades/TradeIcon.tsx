@@ -1,5 +1,5 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
+import { Glyph } from '@/components/ui/Glyph';
 import { IconWell } from '@/components/ui/IconWell';
 import { getGroupIcon, getTradeIcon } from '@/data/trades/tradeContent';
 import type { TradeIconName } from '@/data/trades/types';
@@ -21,11 +21,7 @@ function GlyphWell({
   return (
     <IconWell size={size} tone={tone}>
       {name && (
-        <MaterialCommunityIcons
-          name={name}
-          size={Math.round(size * GLYPH_SCALE)}
-          color={colors[tones[tone].text]}
-        />
+        <Glyph name={name} size={Math.round(size * GLYPH_SCALE)} color={colors[tones[tone].text]} />
       )}
     </IconWell>
   );

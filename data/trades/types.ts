@@ -1,7 +1,7 @@
-import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { LocalizedText } from '@jianglin/contract';
+import type { GlyphName } from '@/lib/glyphMap';
 
-export type TradeIconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type TradeIconName = GlyphName;
 
 /** Selects the safety card that is shown with a request. */
 export type Hazard = 'leak' | 'electric' | 'gas';
