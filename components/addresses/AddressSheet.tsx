@@ -85,6 +85,7 @@ export function AddressSheet({ address, onClosed }: AddressSheetProps): ReactNod
       isOpen={isOpen}
       onClose={handleClose}
       onClosed={onClosed}
+      submitCount={form.formState.submitCount}
       title={t(address ? 'customer.addresses.edit' : 'customer.addresses.add')}
       footer={footer}
     >

@@ -61,6 +61,7 @@ export function TradeSheet({
       isOpen={isOpen}
       onClose={handleClose}
       onClosed={onClosed}
+      submitCount={form.formState.submitCount}
       title={t(trade ? 'operator.catalogue.rename' : 'operator.catalogue.add')}
       footer={
         <ActionButton

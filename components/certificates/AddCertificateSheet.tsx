@@ -64,6 +64,7 @@ export function AddCertificateSheet({ isOpen, onClose }: AddCertificateSheetProp
       isOpen={isOpen}
       onClose={handleClose}
       onClosed={() => form.reset()}
+      submitCount={form.formState.submitCount}
       title={t('worker.certificates.add')}
       footer={
         <ActionButton

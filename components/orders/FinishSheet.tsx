@@ -36,6 +36,7 @@ export function FinishSheet({ order, isOpen, onClose, onSubmit }: FinishSheetPro
       isOpen={isOpen}
       onClose={handleClose}
       onClosed={() => form.reset()}
+      submitCount={form.formState.submitCount}
       title={t('orders.finish.title')}
       footer={
         <ActionButton

@@ -71,6 +71,7 @@ export function ProposalSheet({ order, subject, isOpen, onClose }: ProposalSheet
       isOpen={isOpen}
       onClose={handleClose}
       onClosed={() => form.reset()}
+      submitCount={form.formState.submitCount}
       title={t(`orders.proposal.${subject}.title`)}
       footer={
         <ActionButton

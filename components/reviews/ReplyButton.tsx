@@ -42,6 +42,7 @@ export function ReplyButton({ review }: { review: Review }): ReactNode {
         isOpen={isOpen}
         onClose={handleClose}
         onClosed={() => form.reset()}
+        submitCount={form.formState.submitCount}
         title={t('worker.reviews.replyTitle')}
         footer={
           <ActionButton

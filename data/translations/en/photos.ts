@@ -18,5 +18,5 @@ export const photos: typeof zh = {
   unavailable: 'The photo could not be loaded',
   unfinished: 'Wait for the photos to upload, or remove any that failed',
   cameraDenied: 'Camera access is off. To take photos, enable the camera in Settings.',
-  unreadable: 'That photo could not be added. Try another',
+  unreadable: 'A photo could not be added. Try another',
 };

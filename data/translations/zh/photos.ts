@@ -16,5 +16,5 @@ export const photos = {
   unavailable: '照片没加载出来',
   unfinished: '还有照片没传完。请稍等，或删除上传失败的照片',
   cameraDenied: '相机权限没有打开。要拍照，请到系统设置里允许使用相机。',
-  unreadable: '这张照片没能添加，请换一张再试',
+  unreadable: '有照片没能添加，请换一张再试',
 };
