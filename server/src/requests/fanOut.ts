@@ -2,17 +2,12 @@ import { sql } from 'kysely';
 import { v7 as createId } from 'uuid';
 
 import { type Context, runInTransaction } from '../core/context';
-import { matchAnyId } from '../db/expressions';
-import { findMatchingWorkerIds } from '../matching/matchingWorkers';
+import { findMatchingWorkerIds, isWorkerMatched } from '../matching/matchingWorkers';
 import { notifyUsers } from '../notifications/notify';
 import { publishDataChange, publishEvents } from '../realtime/events';
 import { excludeFailedRows, processRow } from '../scheduler/failedRows';
 import { getRequestPoint } from './location';
 import { isRequestOpen, lockRequest, type RequestRow } from './locking';
-
-function findRecipientIds({ db }: Context, request: RequestRow): Promise<string[]> {
-  return findMatchingWorkerIds(db, { ...request, ...getRequestPoint(request) });
-}
 
 /** Refreshes the open feeds of the workers who were told of the request. */
 export async function refreshNotifiedFeeds(context: Context, requestId: string): Promise<void> {
@@ -47,9 +42,11 @@ export async function notifyEarlierQuoters(
     .where('requestId', '=', sourceRequestId)
     .where('customerId', '=', request.customerId)
     .where('responses.status', '=', 'declined')
-    .where('workerId', '=', matchAnyId(await findRecipientIds(context, request)))
     .execute();
-  const quoterIds = quoters.map((quoter) => quoter.workerId);
+  const quoterIds: string[] = [];
+  for (const { workerId } of quoters) {
+    if (await isWorkerMatched(context.db, workerId, request.id)) quoterIds.push(workerId);
+  }
   await notifyUsers(context, quoterIds, {
     type: 'job_reposted',
     requestId: request.id,
@@ -61,7 +58,10 @@ async function notifyMatchingWorkers(context: Context, request: RequestRow): Pro
   const wasEdited = request.notifiedWorkerCount !== null;
   if (wasEdited) await refreshNotifiedFeeds(context, request.id);
 
-  const workerIds = await findRecipientIds(context, request);
+  const workerIds = await findMatchingWorkerIds(context.db, {
+    ...request,
+    ...getRequestPoint(request),
+  });
   await notifyUsers(context, workerIds, {
     type: 'new_job',
     requestId: request.id,
