@@ -54,8 +54,8 @@ export function useRouteMutation<Name extends RouteName>(
       void invalidateTopics(queryClient, topics);
     },
     onError(error) {
-      // A conflict means that the screen shows an outdated state.
-      if (isClientError(error) && error.status === HttpStatusCode.Conflict) {
+      // The screen is outdated after a conflict, and may be after a write whose answer was lost.
+      if (!isClientError(error) || error.status === HttpStatusCode.Conflict) {
         void invalidateTopics(queryClient, topics);
       }
     },

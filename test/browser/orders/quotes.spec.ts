@@ -1,6 +1,7 @@
 import { getRequest, reviewOrder } from '../../support/apiActions';
 import {
   createOrder,
+  createQuotedRequest,
   createUser,
   createVerifiedWorker,
   moveNorth,
@@ -47,6 +48,20 @@ test('acceptance check 6: choosing a quote creates the order and declines the ot
   await page.goto(`/request/${request.id}`);
   await expect(page.getByRole('heading', { name: 'You chose Zhang' })).toBeVisible();
   await expect(page.getByText('Assigned', { exact: true }).filter({ visible: true })).toBeVisible();
+});
+
+test('a choice whose answer is lost still leads to the order', async ({ server, openApp }) => {
+  const { customer, request } = await createQuotedRequest(server);
+  const page = await openApp({ account: customer, path: `request/${request.id}` });
+  await page.route('**/choose', async (route) => {
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
+
+  await page.getByRole('button', { name: 'Choose this worker' }).click();
+  await pressDialogButton(page, 'Choose');
+
+  await expect(page.getByRole('button', { name: 'View order' })).toBeVisible();
 });
 
 test('quotes sort by price, rating and distance', async ({ server, openApp }) => {
