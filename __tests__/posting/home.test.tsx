@@ -25,7 +25,7 @@ test('Home shows the two requests that wait for the customer ahead of newer ones
   await renderApp({ answers: { listRequests: buildPage(requests) } });
 
   expect(await screen.findByText('Answer Wang’s proposal')).toBeOnTheScreen();
-  expect(screen.getByText('2 quotes to choose from')).toBeOnTheScreen();
+  expect(screen.getByText('Compare 2 quotes')).toBeOnTheScreen();
   expect(screen.queryByText('No quotes yet')).toBeNull();
 });
 

@@ -37,7 +37,7 @@ export const common: typeof zh = {
     Profile: 'Profile',
   },
   offline: {
-    banner: 'You are offline. Showing the last saved copy.',
+    banner: 'You are offline. Showing saved data.',
     action: 'Reconnect to the internet to do this',
     title: 'No saved copy yet',
     message: 'Check your connection. This loads as soon as you are back online.',

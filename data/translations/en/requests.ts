@@ -20,8 +20,8 @@ export const requests: typeof zh = {
     },
   },
   card: {
-    quoteCount_one: '{{count}} quote waiting for you',
-    quoteCount_other: '{{count}} quotes to choose from',
+    quoteCount_one: 'View {{count}} quote',
+    quoteCount_other: 'Compare {{count}} quotes',
     noQuotes: 'No quotes yet',
     republishHint: 'You can republish this',
     answerProposal: 'Answer {{name}}’s proposal',
