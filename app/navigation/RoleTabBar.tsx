@@ -1,8 +1,8 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { Role } from '@jianglin/contract';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Glyph } from '@/components/ui/Glyph';
 import { TabBar } from '@/components/ui/TabBar';
 import { useBadges } from '@/hooks/useBadges';
 import { ROLE_TABS } from '@/lib/navigation';
@@ -45,7 +45,7 @@ export function RoleTabBar({
           isActive,
           badgeCount: unreadCount,
           renderIcon: (iconProps) => (
-            <MaterialCommunityIcons name={isActive ? icon : `${icon}-outline`} {...iconProps} />
+            <Glyph name={isActive ? icon : `${icon}-outline`} {...iconProps} />
           ),
           onPress: () => navigation.navigate(name),
         };

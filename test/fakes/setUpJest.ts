@@ -5,6 +5,7 @@ import { configure } from '@testing-library/react-native';
 import { NOW } from './sampleIds';
 
 jest.mock('@/global.css', () => ({}));
+jest.mock('@mdi/font/fonts/materialdesignicons-webfont.ttf', () => 1);
 jest.mock('@/lib/fonts', () => ({ useAppFonts: () => true }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
