@@ -21,6 +21,11 @@ export const ERRORS = {
     `请求内容不能超过 ${JSON_BODY_KB} KB`,
     `The request body is limited to ${JSON_BODY_KB} KB`,
   ),
+  headers_too_large: defineError(
+    431,
+    '网址和请求头合计不能超过 16 KB',
+    'The URL and headers are limited to 16 KB together',
+  ),
   idempotency_key_reused: defineError(
     422,
     '这个 Idempotency-Key 已用于另一个请求',

@@ -12,6 +12,7 @@ import helmet from 'helmet';
 
 import { createNotFoundError } from '../core/errors';
 import type { ServerPorts } from '../core/ports';
+import { handleClientError } from './clientError';
 import { createErrorResponse } from './errorResponse';
 import { negotiateLanguage } from './language';
 
@@ -56,6 +57,7 @@ export async function createHttpApp({ settings, clock }: ServerPorts): Promise<F
     trustProxy: settings.trustedProxies,
     genReqId: () => randomUUID(),
     frameworkErrors: sendError,
+    clientErrorHandler: handleClientError,
     logger: {
       level: settings.logLevel,
       serializers: {

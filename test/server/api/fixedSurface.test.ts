@@ -250,4 +250,15 @@ describe('the conventions', () => {
     expect((await (await postCodeRequest(`${body} `)).json()).message).toContain('64 KB');
     expect((await postCodeRequest(body)).status).toBe(200);
   });
+
+  test('an oversized URL is refused with the usual error body', async () => {
+    const response = await fetch(`${server.url}/orders/${'a'.repeat(17 * 1024)}`);
+
+    expect(response.status).toBe(431);
+    expect(await response.json()).toEqual({
+      code: 'headers_too_large',
+      message: expect.stringContaining('16 KB'),
+      fields: {},
+    });
+  });
 });
