@@ -66,7 +66,7 @@ export const requestSchema = publicRequestSchema.extend({
   ...addressShape,
   /** Responses that were not withdrawn. */
   responseCount: z.int(),
-  /** Null until matching has run. */
+  /** Counted from the privacy grid points of the bases. Null until matching has run. */
   notifiedWorkerCount: z.int().nullable(),
   order: orderSummarySchema.nullable(),
 });

@@ -2,7 +2,11 @@ import { sql } from 'kysely';
 import { v7 as createId } from 'uuid';
 
 import { type Context, runInTransaction } from '../core/context';
-import { findMatchingWorkerIds, isWorkerMatched } from '../matching/matchingWorkers';
+import {
+  countWorkersOnPrivacyGrid,
+  findMatchingWorkerIds,
+  isWorkerMatched,
+} from '../matching/matchingWorkers';
 import { notifyUsers } from '../notifications/notify';
 import { publishDataChange, publishEvents } from '../realtime/events';
 import { excludeFailedRows, processRow } from '../scheduler/failedRows';
@@ -58,10 +62,8 @@ async function notifyMatchingWorkers(context: Context, request: RequestRow): Pro
   const wasEdited = request.notifiedWorkerCount !== null;
   if (wasEdited) await refreshNotifiedFeeds(context, request.id);
 
-  const workerIds = await findMatchingWorkerIds(context.db, {
-    ...request,
-    ...getRequestPoint(request),
-  });
+  const locatedRequest = { ...request, ...getRequestPoint(request) };
+  const workerIds = await findMatchingWorkerIds(context.db, locatedRequest);
   await notifyUsers(context, workerIds, {
     type: 'new_job',
     requestId: request.id,
@@ -69,7 +71,7 @@ async function notifyMatchingWorkers(context: Context, request: RequestRow): Pro
   });
   await context.db
     .updateTable('requests')
-    .set({ notifiedWorkerCount: workerIds.length })
+    .set({ notifiedWorkerCount: await countWorkersOnPrivacyGrid(context.db, locatedRequest) })
     .where('id', '=', request.id)
     .execute();
   await publishDataChange(context, [request.customerId], ['requests']);

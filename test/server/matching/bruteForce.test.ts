@@ -27,11 +27,8 @@ function measureDistanceKm(from, to) {
   return 2 * EARTH_RADIUS_KM * Math.atan2(Math.sqrt(haversine), Math.sqrt(1 - haversine));
 }
 
-function measureGridDistanceKm(base, { lat, lng }) {
-  return measureDistanceKm(base, {
-    lat: Math.round(lat / 0.005) * 0.005,
-    lng: Math.round(lng / 0.005) * 0.005,
-  });
+function snapToGrid({ lat, lng }) {
+  return { lat: Math.round(lat / 0.005) * 0.005, lng: Math.round(lng / 0.005) * 0.005 };
 }
 
 function movePoint(origin, { bearingDegrees, distanceKm }) {
@@ -155,7 +152,7 @@ describe.each([
       let previousDistanceKm = 0;
       for (const job of await listFeed(worker.account)) {
         const { point } = requests.find((request) => request.id === job.id);
-        const distanceKm = measureGridDistanceKm(worker.base, point);
+        const distanceKm = measureDistanceKm(worker.base, snapToGrid(point));
         expect(job.distanceKm).toBe(Math.round(distanceKm * 10) / 10);
         expect(distanceKm).toBeGreaterThan(previousDistanceKm - 1e-6);
         previousDistanceKm = distanceKm;
@@ -177,10 +174,13 @@ describe.each([
     }
   });
 
-  test('each customer is told the brute-force number of workers', async () => {
+  test("the number of workers that a customer sees depends only on the bases' grid points", async () => {
+    const gridWorkers = workers.map((worker) => ({ ...worker, base: snapToGrid(worker.base) }));
     for (const request of requests) {
       const { notifiedWorkerCount } = await getRequest(request.customer, request.id);
-      expect(notifiedWorkerCount).toBe(workers.filter((worker) => isMatch(worker, request)).length);
+      expect(notifiedWorkerCount).toBe(
+        gridWorkers.filter((worker) => isMatch(worker, request)).length,
+      );
     }
   });
 
