@@ -8,6 +8,10 @@ export async function createTestDatabase(templateName = process.env.TEST_TEMPLAT
   await runAsAdministrator((client) =>
     client.query(`create database ${name} template ${templateName} encoding 'UTF8'`),
   );
+  // No test crashes PostgreSQL itself, so none needs to wait for the disk.
+  await runAsAdministrator((client) =>
+    client.query(`alter database ${name} set synchronous_commit = off`),
+  );
   return {
     name,
     url: getSiblingDatabaseUrl(name),
