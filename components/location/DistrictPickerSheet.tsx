@@ -24,7 +24,7 @@ function DistrictPicker({
   notice,
 }: DistrictPickerProps): ReactNode {
   const { t } = useTranslation();
-  const { value: lastCityCode, saveValue: saveLastCity } = useLastCity();
+  const { isLoaded, value: lastCityCode, saveValue: saveLastCity } = useLastCity();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
 
@@ -51,11 +51,14 @@ function DistrictPicker({
       {deferredQuery ? (
         <DistrictSearchResults query={deferredQuery} onSelect={handleSelect} />
       ) : (
-        <DistrictBrowser
-          initialCityCode={lastCityCode}
-          nearbyDistricts={nearbyDistricts}
-          onSelect={handleSelect}
-        />
+        // DistrictBrowser reads `initialCityCode` on mount only.
+        isLoaded && (
+          <DistrictBrowser
+            initialCityCode={lastCityCode}
+            nearbyDistricts={nearbyDistricts}
+            onSelect={handleSelect}
+          />
+        )
       )}
     </>
   );
