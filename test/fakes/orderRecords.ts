@@ -3,7 +3,7 @@ import { buildWorkerSummary, createBuilder, SAMPLE_ADDRESS } from './accountReco
 import { ASAP, buildResponse, SAMPLE_WORK } from './requestRecords';
 import { IDS, NOW } from './sampleIds';
 
-export const buildOrderEvent = createBuilder<Contract.OrderEvent>({
+const buildOrderEvent = createBuilder<Contract.OrderEvent>({
   status: 'assigned',
   actor: 'customer',
   reason: null,
