@@ -1,4 +1,3 @@
-import { type MetadataJson, parsePhoneNumberFromString } from 'libphonenumber-js/core';
 import { z } from 'zod';
 
 import type { LocalizedText } from '../language';
@@ -9,16 +8,12 @@ import {
   describeIntegerRange,
   VALIDATION_MESSAGES,
 } from '../messages/validationMessages';
-import chinaMobileMetadata from './chinaMobileMetadata.json';
 import { addIssue } from './issues';
 import { INVISIBLE_MARKS } from './text';
 
-/**
- * China's part of the library's metadata, written by `npm run phone-metadata`, which keeps every
- * other country out of the app's bundle. The cast is needed because JSON widens 'CN' to string.
- */
-const PHONE_METADATA = chinaMobileMetadata as MetadataJson;
-
+/** The assigned ranges. A test compares them with libphonenumber-js, which is too large to ship. */
+const MOBILE_NUMBER =
+  /^(?:\+86|0086|86)?(1740[0-5]\d{6}|1(?:[38]\d|4[57]|[59][0-35-9]|6[25-7]|7[0-35-8])\d{8})$/;
 const DIGIT_SEPARATORS = /[\s\u200d\u2010-\u2015\u2212().-]/g;
 const CURRENCY_AFFIXES = /^(¥|rmb|cny)|(元整?|块钱?|yuan|rmb|cny|¥)$/gi;
 const DECIMAL_NUMBER = /^-?(\d+|\d{1,3}([, ]\d{3})+)([.。]\d*)?$/;
@@ -36,10 +31,8 @@ export function removeDigitSeparators(text: string): string {
 
 /** Returns the E.164 form of a mainland China mobile number, or undefined for any other text. */
 export function parseMobileNumber(text: string): string | undefined {
-  const digits = removeDigitSeparators(text);
-  if (!/^(\+86|0086|86)?\d{11}$/.test(digits)) return undefined;
-  const phoneNumber = parsePhoneNumberFromString(digits, 'CN', PHONE_METADATA);
-  return phoneNumber?.country === 'CN' && phoneNumber.isValid() ? phoneNumber.number : undefined;
+  const nationalNumber = MOBILE_NUMBER.exec(removeDigitSeparators(text))?.[1];
+  return nationalNumber && `+86${nationalNumber}`;
 }
 
 export const phoneField = z
