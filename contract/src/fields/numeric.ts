@@ -13,7 +13,7 @@ import { INVISIBLE_MARKS } from './text';
 
 /** The assigned ranges. A test compares them with libphonenumber-js, which is too large to ship. */
 const MOBILE_NUMBER =
-  /^(?:\+86|0086|86)?(1740[0-5]\d{6}|1(?:[38]\d|4[57]|[59][0-35-9]|6[25-7]|7[0-35-8])\d{8})$/;
+  /^(?:\+86|0086|86)?(1(?:610\d|740[0-5])\d{6}|1(?:[38]\d|4[57]|[59][0-35-9]|6[25-7]|7[0-35-8])\d{8})$/;
 const DIGIT_SEPARATORS = /[\s\u200d\u2010-\u2015\u2212().-]/g;
 const CURRENCY_AFFIXES = /^(¥|rmb|cny)|(元整?|块钱?|yuan|rmb|cny|¥)$/gi;
 const DECIMAL_NUMBER = /^-?(\d+|\d{1,3}([, ]\d{3})+)([.。]\d*)?$/;
