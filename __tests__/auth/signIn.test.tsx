@@ -55,14 +55,14 @@ test('going back and forward again reuses the code just sent', async () => {
 
 test('a new account that chooses Customer reaches Home', async () => {
   await renderApp({ user: buildCustomer({ roles: [] }) });
-  await userEvent.press(await screen.findByRole('button', { name: 'Customer' }));
+  await userEvent.press(await screen.findByRole('button', { name: /^Customer/ }));
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
 test('a new account that chooses Worker gets onboarding on top of the job feed', async () => {
   await renderApp({ user: buildCustomer({ roles: [] }) });
-  await userEvent.press(await screen.findByRole('button', { name: 'Worker' }));
+  await userEvent.press(await screen.findByRole('button', { name: /^Worker/ }));
   await userEvent.press(await screen.findByRole('button', { name: 'Back' }));
 
   expect(await screen.findByRole('tab', { name: 'Job Feed' })).toBeSelected();

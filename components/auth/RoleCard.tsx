@@ -25,7 +25,6 @@ export function RoleCard({ roleName, isBusy, isDisabled, onPress }: RoleCardProp
   const { title, message, tags } = t(`auth.role.${roleName}`, { returnObjects: true });
   return (
     <Touchable
-      aria-label={title}
       accessibilityHint={message}
       aria-busy={isBusy}
       disabled={isDisabled}

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { createUser } from '../support/builders';
+import { generatePhone } from '../support/builders';
 import { expect, test } from './support/fixtures';
 import { openScreen, seedScreenTour } from './support/screenTour';
 
@@ -31,9 +31,25 @@ for (const role of ['customer', 'worker', 'operator'] as const) {
   });
 }
 
-test('axe finds no serious fault on the role choice', async ({ server, openApp }) => {
-  const page = await openApp({ account: await createUser(server), viewport: SMALL_PHONE });
-  await expect(page.getByRole('button', { name: /Customer/ })).toBeVisible();
+test('axe finds no serious fault on any screen of the first launch', async ({
+  server,
+  openApp,
+}) => {
+  const phone = generatePhone();
+  const page = await openApp({ viewport: SMALL_PHONE });
+  await page.getByRole('button', { name: 'Skip' }).waitFor();
+  expect.soft(await listSeriousFaults(page), 'introduction').toEqual([]);
 
-  expect(await listSeriousFaults(page)).toEqual([]);
+  await page.getByRole('button', { name: 'Skip' }).click();
+  await page.getByRole('button', { name: 'Agree and continue' }).click();
+  await page.getByLabel('Mobile number').fill(phone);
+  expect.soft(await listSeriousFaults(page), 'signIn').toEqual([]);
+
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByLabel('Verification code').waitFor();
+  expect.soft(await listSeriousFaults(page), 'code').toEqual([]);
+
+  await page.getByLabel('Verification code').fill(String(server.findLastCode(phone)));
+  await page.getByRole('button', { name: /^Customer/ }).waitFor();
+  expect.soft(await listSeriousFaults(page), 'roleChoice').toEqual([]);
 });
