@@ -4,4 +4,6 @@ export const EXPO_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
   BROWSER: 'none',
+  // Expo's dev server calls Promise.withResolvers, which Node 20 lacks.
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --require promise.withresolvers/auto`,
 };
