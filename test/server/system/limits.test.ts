@@ -21,9 +21,9 @@ const REFUSAL_COUNT = 100;
 
 const deployment = await createDeployment();
 afterAll(deployment.stop);
-const probeUrl = new URL('support/memoryProbe.ts', import.meta.url);
+const probeUrl = new URL('support/memoryProbe.mjs', import.meta.url);
 const server = await deployment.startServer({
-  NODE_OPTIONS: `--expose-gc --import tsx --import ${probeUrl}`,
+  NODE_OPTIONS: `--expose-gc --import ${probeUrl}`,
 });
 const { customer, worker, order } = await createOrder(server);
 

@@ -2,10 +2,10 @@
 
 process.on('message', () => {
   // Buffers are freed one collection after the objects that own them.
-  gc!();
-  gc!();
+  globalThis.gc();
+  globalThis.gc();
   const { heapUsed, external } = process.memoryUsage();
-  process.send!({
+  process.send({
     retainedBytes: heapUsed + external,
     peakResidentBytes: process.resourceUsage().maxRSS * 1024,
   });
