@@ -30,7 +30,7 @@ export function useConversation(orderId: string): LiveConversation {
     [state.messages, outgoingMessages],
   );
 
-  useEffect(() => conversation.open(), [conversation]);
+  useEffect(() => conversation.openThread(), [conversation]);
 
   const { fetchLatestPage, fetchOlderPage } = conversation;
   return { ...state, items, fetchLatestPage, fetchOlderPage };

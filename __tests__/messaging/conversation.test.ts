@@ -12,7 +12,7 @@ function flushPromises() {
 async function openConversation(messageCount: number, server = createFakeChatServer()) {
   server.storeMessages(messageCount);
   const conversation = server.launchClient().getConversation(IDS.order);
-  const closeConversation = conversation.open();
+  const closeConversation = conversation.openThread();
   await flushPromises();
   return { server, conversation, closeConversation };
 }
@@ -114,7 +114,7 @@ test('the next visit replaces cached text that the server has erased', async () 
   closeConversation();
   server.messages[0] = buildChatMessage({ text: null });
 
-  conversation.open();
+  conversation.openThread();
   await flushPromises();
 
   expect(conversation.getState().messages).toMatchObject([{ text: null }]);

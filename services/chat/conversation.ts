@@ -18,7 +18,7 @@ export interface ConversationState extends MessageHistory {
 /** The stored messages of one order. */
 export interface Conversation extends ReadableStore<ConversationState> {
   /** Keeps the history in step with the server until the returned function is called. */
-  open: () => () => void;
+  openThread: () => () => void;
   fetchLatestPage: () => Promise<void>;
   fetchOlderPage: () => Promise<void>;
   receiveMessage: (message: ChatMessage) => Promise<void>;
@@ -109,7 +109,7 @@ export function createConversation(
     void syncToSequence(message.sequence);
   }
 
-  function open(): () => void {
+  function openThread(): () => void {
     openCount += 1;
     const removeConnectionListener = transport.onConnectionChange(joinRoom);
     const removeMessageListener = transport.onMessage(receiveMessage);
@@ -128,5 +128,5 @@ export function createConversation(
     };
   }
 
-  return { getState, subscribe, open, fetchLatestPage, fetchOlderPage, receiveMessage };
+  return { getState, subscribe, openThread, fetchLatestPage, fetchOlderPage, receiveMessage };
 }
