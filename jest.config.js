@@ -38,6 +38,8 @@ function createProject({ watchPlugins, passWithNoTests, ...preset }) {
 
 module.exports = {
   projects: [createProject(getIOSPreset()), createProject(getAndroidPreset())],
+  // Jest's default leaves one core idle, which halves the speed on a machine with two.
+  maxWorkers: 3,
   // With a cold cache, a file's first test also compiles React Native's lazily loaded modules.
   testTimeout: 300_000,
 };
