@@ -4,14 +4,12 @@ import {
   type SavedAddressInput,
 } from '@jianglin/contract';
 import { useState, type ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { Sheet } from '@/components/ui/Sheet';
 import { useCreateAddress, useDeleteAddress, useUpdateAddress } from '@/hooks/useAddresses';
 import { useContractForm } from '@/hooks/useContractForm';
-import { useDiscardConfirmation } from '@/hooks/useDiscardGuard';
 import { EMPTY_ADDRESS, pickAddress } from '@/lib/address';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { useConfirmation } from '@/providers/DialogProvider';
@@ -27,7 +25,6 @@ interface AddressSheetProps {
 export function AddressSheet({ address, onClosed }: AddressSheetProps): ReactNode {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
-  const confirmDiscard = useDiscardConfirmation();
   const createAddress = useCreateAddress();
   const updateAddress = useUpdateAddress();
   const deleteAddress = useDeleteAddress();
@@ -36,17 +33,11 @@ export function AddressSheet({ address, onClosed }: AddressSheetProps): ReactNod
     ...pickAddress(address ?? EMPTY_ADDRESS),
     label: address?.label ?? '',
   });
-  const { isDirty, isSubmitting } = form.formState;
-
-  async function handleClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) setIsOpen(false);
-  }
 
   async function saveAddress(body: SavedAddressInput): Promise<void> {
     if (address) await updateAddress.mutateAsync({ params: { id: address.id }, body });
     else await createAddress.mutateAsync({ body });
     playSuccessHaptic();
-    setIsOpen(false);
   }
 
   async function handleDelete(id: string): Promise<void> {
@@ -60,44 +51,35 @@ export function AddressSheet({ address, onClosed }: AddressSheetProps): ReactNod
       deleteAddress.mutate({ params: { id } }, { onSuccess: () => setIsOpen(false) });
   }
 
-  const footer = (
-    <>
-      <ActionButton
-        label={t('common.save')}
-        variant="dark"
-        isBusy={isSubmitting}
-        onPress={() => form.submitForm(saveAddress)}
-      />
-      {address && (
-        <ActionButton
-          label={t('customer.addresses.delete')}
-          variant="destructiveText"
-          hasOfflineMessage={false}
-          isBusy={deleteAddress.isPending}
-          onPress={() => handleDelete(address.id)}
-        />
-      )}
-    </>
+  const deleteButton = address && (
+    <ActionButton
+      label={t('customer.addresses.delete')}
+      variant="destructiveText"
+      hasOfflineMessage={false}
+      isBusy={deleteAddress.isPending}
+      onPress={() => handleDelete(address.id)}
+    />
   );
 
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={handleClose}
-      onClosed={onClosed}
-      submitCount={form.formState.submitCount}
+    <FormSheet
+      form={form}
       title={t(address ? 'customer.addresses.edit' : 'customer.addresses.add')}
-      footer={footer}
+      isOpen={isOpen}
+      onClose={() => setIsOpen(false)}
+      onClosed={onClosed}
+      submitLabel={t('common.save')}
+      submitVariant="dark"
+      onSubmit={saveAddress}
+      secondaryAction={deleteButton}
     >
-      <FormProvider {...form}>
-        <FormAddressFields />
-      </FormProvider>
+      <FormAddressFields />
       <FormTextField
         control={form.control}
         name="label"
         label={t('customer.addresses.name')}
         placeholder={t('customer.addresses.namePlaceholder')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,12 +7,10 @@ import {
 } from '@jianglin/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/common/ActionButton';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Chip } from '@/components/ui/Chip';
-import { Sheet } from '@/components/ui/Sheet';
 import { useContractForm } from '@/hooks/useContractForm';
-import { useDiscardConfirmation } from '@/hooks/useDiscardGuard';
 import { useFormat } from '@/hooks/useFormat';
 import { useCreateTrade, useUpdateTrade } from '@/hooks/useOperator';
 import { playSuccessHaptic } from '@/lib/haptics';
@@ -33,7 +31,6 @@ export function TradeSheet({
   const { t } = useTranslation();
   const { formatName } = useFormat();
   const { showSuccess } = useToast();
-  const confirmDiscard = useDiscardConfirmation();
   const createTrade = useCreateTrade();
   const updateTrade = useUpdateTrade();
   const [isOpen, setIsOpen] = useState(true);
@@ -42,34 +39,23 @@ export function TradeSheet({
     name: trade?.name ?? '',
     nameEn: trade?.nameEn ?? '',
   });
-  const { isDirty, isSubmitting } = form.formState;
 
   async function saveTrade({ groupId, ...names }: TradeInput): Promise<void> {
     if (trade) await updateTrade.mutateAsync({ params: { id: trade.id }, body: names });
     else await createTrade.mutateAsync({ body: { groupId, ...names } });
     playSuccessHaptic();
     showSuccess(t('operator.catalogue.saved'));
-    setIsOpen(false);
-  }
-
-  async function handleClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) setIsOpen(false);
   }
 
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={handleClose}
-      onClosed={onClosed}
-      submitCount={form.formState.submitCount}
+    <FormSheet
+      form={form}
       title={t(trade ? 'operator.catalogue.rename' : 'operator.catalogue.add')}
-      footer={
-        <ActionButton
-          label={t('common.save')}
-          isBusy={isSubmitting}
-          onPress={() => form.submitForm(saveTrade)}
-        />
-      }
+      isOpen={isOpen}
+      onClose={() => setIsOpen(false)}
+      onClosed={onClosed}
+      submitLabel={t('common.save')}
+      onSubmit={saveTrade}
     >
       <Chip label={formatName(group)} tone="tint" />
       <FormTextField
@@ -86,6 +72,6 @@ export function TradeSheet({
         lengthLimit={LIMITS.tradeNameLength}
         isRequired
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,15 +8,13 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { ActionButton } from '@/components/common/ActionButton';
 import { FormPhotoField } from '@/components/forms/FormPhotoField';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Field } from '@/components/ui/Field';
-import { Sheet } from '@/components/ui/Sheet';
 import { useAddCertificate } from '@/hooks/useCertificates';
 import { useContractForm } from '@/hooks/useContractForm';
-import { useDiscardConfirmation } from '@/hooks/useDiscardGuard';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { normalizeTypedDate } from '@/lib/typedDate';
 import { useToast } from '@/providers/ToastProvider';
@@ -39,40 +37,27 @@ interface AddCertificateSheetProps {
 export function AddCertificateSheet({ isOpen, onClose }: AddCertificateSheetProps): ReactNode {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
-  const confirmDiscard = useDiscardConfirmation();
   const addCertificate = useAddCertificate();
   const form = useContractForm(createFormSchema(t('worker.certificates.expiryInvalid')), {
     kind: undefined,
     photoUrl: '',
     expiresOn: '',
   });
-  const { isDirty, isSubmitting } = form.formState;
-
-  async function handleClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
 
   async function submitCertificate(body: CertificateInput): Promise<void> {
     await addCertificate.mutateAsync({ body });
     playSuccessHaptic();
     showSuccess(t('worker.certificates.submitted'));
-    onClose();
   }
 
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={handleClose}
-      onClosed={() => form.reset()}
-      submitCount={form.formState.submitCount}
+    <FormSheet
+      form={form}
       title={t('worker.certificates.add')}
-      footer={
-        <ActionButton
-          label={t('worker.certificates.submit')}
-          isBusy={isSubmitting}
-          onPress={() => form.submitForm(submitCertificate)}
-        />
-      }
+      isOpen={isOpen}
+      onClose={onClose}
+      submitLabel={t('worker.certificates.submit')}
+      onSubmit={submitCertificate}
     >
       <Controller
         control={form.control}
@@ -113,6 +98,6 @@ export function AddCertificateSheet({ isOpen, onClose }: AddCertificateSheetProp
         inputMode="numeric"
         isRequired
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,12 +1,11 @@
 import { reportInputSchema, type ReportInput } from '@jianglin/contract';
 import type { ReactNode } from 'react';
-import { ActionButton } from '@/components/common/ActionButton';
-import { Sheet } from '@/components/ui/Sheet';
+import type { z } from 'zod';
 import { Text } from '@/components/ui/Text';
 import { useContractForm } from '@/hooks/useContractForm';
-import { useDiscardConfirmation } from '@/hooks/useDiscardGuard';
 import { FormPhotoField } from './FormPhotoField';
 import { FormReasonField } from './FormReasonField';
+import { FormSheet } from './FormSheet';
 
 interface ReasonSheetProps {
   isOpen: boolean;
@@ -35,30 +34,22 @@ export function ReasonSheet({
   onSubmit,
   children,
 }: ReasonSheetProps): ReactNode {
-  const confirmDiscard = useDiscardConfirmation();
   const form = useContractForm(reportInputSchema, { reason: '', photoUrls: [] });
 
-  async function handleClose(): Promise<void> {
-    const { reason, photoUrls } = form.getValues();
-    const hasOwnInput = (reason !== '' && !presets.includes(reason)) || Boolean(photoUrls?.length);
-    if (!hasOwnInput || (await confirmDiscard())) onClose();
+  function hasOwnInput({ reason, photoUrls }: z.input<typeof reportInputSchema>): boolean {
+    return (reason !== '' && !presets.includes(reason)) || Boolean(photoUrls?.length);
   }
 
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={handleClose}
-      onClosed={() => form.reset()}
+    <FormSheet
+      form={form}
       title={title}
-      submitCount={form.formState.submitCount}
-      footer={
-        <ActionButton
-          label={submitLabel}
-          variant={isDestructive ? 'destructive' : 'dark'}
-          isBusy={form.formState.isSubmitting}
-          onPress={() => form.submitForm((input) => onSubmit(input).then(() => onClose()))}
-        />
-      }
+      isOpen={isOpen}
+      onClose={onClose}
+      hasUnsavedInput={hasOwnInput}
+      submitLabel={submitLabel}
+      submitVariant={isDestructive ? 'destructive' : 'dark'}
+      onSubmit={onSubmit}
     >
       {message ? <Text color="slate">{message}</Text> : null}
       <FormReasonField control={form.control} name="reason" presets={presets} />
@@ -71,6 +62,6 @@ export function ReasonSheet({
         />
       ) : null}
       {children}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,13 +1,11 @@
 import { statusInputSchema, type Order } from '@jianglin/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/common/ActionButton';
 import { FormPhotoField } from '@/components/forms/FormPhotoField';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { Banner } from '@/components/ui/Banner';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useContractForm } from '@/hooks/useContractForm';
-import { useDiscardConfirmation } from '@/hooks/useDiscardGuard';
 import { useFormat } from '@/hooks/useFormat';
 import { findOpenChange } from '@/lib/orderHistory';
 
@@ -24,27 +22,16 @@ interface FinishSheetProps {
 export function FinishSheet({ order, isOpen, onClose, onSubmit }: FinishSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const confirmDiscard = useDiscardConfirmation();
   const form = useContractForm(finishInputSchema, { photoUrls: [] });
 
-  async function handleClose(): Promise<void> {
-    if (!form.getValues('photoUrls')?.length || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={handleClose}
-      onClosed={() => form.reset()}
-      submitCount={form.formState.submitCount}
+    <FormSheet
+      form={form}
       title={t('orders.finish.title')}
-      footer={
-        <ActionButton
-          label={t('orders.finish.submit')}
-          isBusy={form.formState.isSubmitting}
-          onPress={() => form.submitForm((input) => onSubmit(input).then(onClose))}
-        />
-      }
+      isOpen={isOpen}
+      onClose={onClose}
+      submitLabel={t('orders.finish.submit')}
+      onSubmit={onSubmit}
     >
       {findOpenChange(order) && <Banner tone="warning" message={t('orders.finish.lapseWarning')} />}
       <Text weight="medium">
@@ -57,6 +44,6 @@ export function FinishSheet({ order, isOpen, onClose, onSubmit }: FinishSheetPro
         hint={t('orders.finish.message')}
         purpose="order"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,22 +1,18 @@
 import type { Order } from '@jianglin/contract';
 import Flag from 'lucide-react-native/icons/flag';
 import Hash from 'lucide-react-native/icons/hash';
-import Headset from 'lucide-react-native/icons/headset';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HotlineRow } from '@/components/common/HotlineRow';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useAppConfig } from '@/hooks/useAppConfig';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCopyText } from '@/hooks/useCopyText';
-import { useDialer } from '@/hooks/useDialer';
 
 export function OrderSupportRows({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const hotline = useAppConfig().data?.hotline;
-  const dialNumber = useDialer();
   const copyText = useCopyText();
   return (
     <RowGroup>
@@ -41,14 +37,7 @@ export function OrderSupportRows({ order }: { order: Order }): ReactNode {
         description={t('orders.report.actionHint')}
         onPress={() => navigation.navigate('Report', { orderId: order.id })}
       />
-      {hotline ? (
-        <ListRow
-          icon={Headset}
-          title={t('common.callHotline')}
-          description={hotline}
-          onPress={() => dialNumber(hotline)}
-        />
-      ) : null}
+      <HotlineRow />
     </RowGroup>
   );
 }

@@ -1,17 +1,14 @@
 import { amountField, changeInputSchema, createSlotEndCheck, LIMITS } from '@jianglin/contract';
 import type { ChangeInput, Order } from '@jianglin/contract';
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { ActionButton } from '@/components/common/ActionButton';
 import { FormPhotoField } from '@/components/forms/FormPhotoField';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { FormTimeWindowField } from '@/components/time/FormTimeWindowField';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useContractForm } from '@/hooks/useContractForm';
-import { useDiscardConfirmation } from '@/hooks/useDiscardGuard';
 import { useFormat } from '@/hooks/useFormat';
 import { useProposeChange } from '@/hooks/useOrders';
 import { getFirstBookableDate } from '@/lib/calendar';
@@ -40,7 +37,6 @@ export function ProposalSheet({ order, subject, isOpen, onClose }: ProposalSheet
   const { t } = useTranslation();
   const { formatMoney, formatTimeWindow } = useFormat();
   const { showSuccess } = useToast();
-  const confirmDiscard = useDiscardConfirmation();
   const proposal = useProposeChange(order);
   const isPrice = subject === 'price';
   const terms = isPrice ? formatMoney(order.priceCny) : formatTimeWindow(order);
@@ -58,28 +54,16 @@ export function ProposalSheet({ order, subject, isOpen, onClose }: ProposalSheet
     await proposal.mutateAsync({ params: { id: order.id }, body });
     playSuccessHaptic();
     showSuccess(t('orders.proposal.sent'));
-    onClose();
-  }
-
-  async function handleClose(): Promise<void> {
-    const hasInput = form.getValues(['priceCny', 'reason', 'photoUrl']).some(Boolean);
-    if (!hasInput || (await confirmDiscard())) onClose();
   }
 
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={handleClose}
-      onClosed={() => form.reset()}
-      submitCount={form.formState.submitCount}
+    <FormSheet
+      form={form}
       title={t(`orders.proposal.${subject}.title`)}
-      footer={
-        <ActionButton
-          label={t('orders.proposal.send')}
-          isBusy={form.formState.isSubmitting}
-          onPress={() => form.submitForm(sendProposal)}
-        />
-      }
+      isOpen={isOpen}
+      onClose={onClose}
+      submitLabel={t('orders.proposal.send')}
+      onSubmit={sendProposal}
     >
       <Text color="slate">{t(`orders.proposal.${subject}.current`, { terms })}</Text>
       {isPrice ? (
@@ -92,9 +76,7 @@ export function ProposalSheet({ order, subject, isOpen, onClose }: ProposalSheet
           isRequired
         />
       ) : (
-        <FormProvider {...form}>
-          <FormTimeWindowField label={t('orders.proposal.newTime')} />
-        </FormProvider>
+        <FormTimeWindowField label={t('orders.proposal.newTime')} />
       )}
       <FormTextField
         control={control}
@@ -110,6 +92,6 @@ export function ProposalSheet({ order, subject, isOpen, onClose }: ProposalSheet
         label={t('orders.proposal.photo')}
         purpose="order"
       />
-    </Sheet>
+    </FormSheet>
   );
 }
