@@ -61,6 +61,27 @@ describe('files', () => {
     expect(await files.readText('draft.json')).toBe('second');
   });
 
+  describe('after a write that stopped between deleting the old file and moving the new one', () => {
+    beforeEach(async () => {
+      await files.writeText('draft.json', 'first');
+      jest.spyOn(File.prototype, 'move').mockImplementationOnce(async (target) => {
+        target.delete();
+        throw new Error('Killed');
+      });
+      await expect(files.writeText('draft.json', 'second')).rejects.toThrow('Killed');
+    });
+
+    test('the new text is read', async () => {
+      expect(await files.readText('draft.json')).toBe('second');
+    });
+
+    test('the file can be deleted', async () => {
+      await files.deleteFile('draft.json');
+
+      expect(await files.readText('draft.json')).toBeNull();
+    });
+  });
+
   test('deleting all files also empties the image cache', async () => {
     await files.writeText('draft.json', 'text');
     await files.deleteAllFiles();

@@ -12,20 +12,26 @@ export function getUserFile(fileName: string): File {
   return new File(getUserDirectory(), fileName);
 }
 
+function getTemporaryFile(fileName: string): File {
+  return getUserFile(`${fileName}.tmp`);
+}
+
 export const deviceFileStore: FileStore = {
   async readText(fileName) {
-    const file = getUserFile(fileName);
-    return file.exists ? file.text() : null;
+    // An overwriting move deletes its target first. A kill then leaves only the temporary file.
+    const file = [getUserFile(fileName), getTemporaryFile(fileName)].find(({ exists }) => exists);
+    return file ? file.text() : null;
   },
   async writeText(fileName, text) {
     // If the app is killed during the write, the previous version stays whole.
-    const temporaryFile = getUserFile(`${fileName}.tmp`);
+    const temporaryFile = getTemporaryFile(fileName);
     await temporaryFile.write(text);
     await temporaryFile.move(getUserFile(fileName), { overwrite: true });
   },
   async deleteFile(fileName) {
-    const file = getUserFile(fileName);
-    if (file.exists) file.delete();
+    for (const file of [getTemporaryFile(fileName), getUserFile(fileName)]) {
+      if (file.exists) file.delete();
+    }
   },
   async deleteAllFiles(keptNames) {
     for (const file of getUserDirectory().list()) {
