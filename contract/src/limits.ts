@@ -41,6 +41,13 @@ export const LIMITS = {
   urgentHelpAfterMinutes: 10,
   keptQuoteMinJobCount: 5,
 
+  signInCodeRetentionHours: 24,
+  idempotencyKeyRetentionHours: 24,
+  notificationRetentionDays: 30,
+  unusedPhotoRetentionDays: 7,
+  /** Counted from the session's last use. */
+  sessionLifetimeDays: 90,
+
   jsonBodyBytes: 64 * 1024,
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 50_000_000,

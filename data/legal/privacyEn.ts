@@ -1,3 +1,4 @@
+import { LIMITS } from '@jianglin/contract';
 import type { LegalText } from './types';
 
 export const PRIVACY_EN: LegalText = {
@@ -45,7 +46,7 @@ export const PRIVACY_EN: LegalText = {
     {
       heading: 'How long we keep it',
       paragraphs: [
-        'Records of sign-in codes, and those that prevent double submissions, are kept for 24 hours, and notifications for 30 days. A sign-in ends 90 days after its last use. A photo that was never used, or was replaced, is deleted after 7 days. The rest is kept until you delete your account, except as the next section says.',
+        `Records of sign-in codes are kept for ${LIMITS.signInCodeRetentionHours} hours, those that prevent double submissions for ${LIMITS.idempotencyKeyRetentionHours} hours, and notifications for ${LIMITS.notificationRetentionDays} days. A sign-in ends ${LIMITS.sessionLifetimeDays} days after its last use. A photo that was never used, or was replaced, is deleted after ${LIMITS.unusedPhotoRetentionDays} days. The rest is kept until you delete your account, except as the next section says.`,
         'Drafts, photos and offline copies on your phone are cleared when you sign out or delete your account.',
       ],
     },

@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 
+import { LIMITS } from '@jianglin/contract';
 import { v7 as createId } from 'uuid';
 
 import type { Context, UserContext } from '../core/context';
 import { hashText } from '../core/secrets';
 import { publishEvents } from '../realtime/events';
 
-/** Counted from the session's last use. */
-export const SESSION_LIFETIME_HOURS = 90 * 24;
+export const SESSION_LIFETIME_HOURS = LIMITS.sessionLifetimeDays * 24;
 
 /** Returns the bearer token, of which only a hash is stored. */
 export async function createSession(

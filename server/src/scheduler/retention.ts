@@ -1,3 +1,4 @@
+import { LIMITS } from '@jianglin/contract';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 
@@ -7,10 +8,22 @@ import type { Context } from '../core/context';
 const DELETE_BATCH_SIZE = 10_000;
 
 const RETENTION_RULES = [
-  { table: 'signInCodes', timeColumn: 'createdAt', retentionHours: 24 },
-  { table: 'idempotencyKeys', timeColumn: 'createdAt', retentionHours: 24 },
+  {
+    table: 'signInCodes',
+    timeColumn: 'createdAt',
+    retentionHours: LIMITS.signInCodeRetentionHours,
+  },
+  {
+    table: 'idempotencyKeys',
+    timeColumn: 'createdAt',
+    retentionHours: LIMITS.idempotencyKeyRetentionHours,
+  },
   { table: 'sessions', timeColumn: 'lastUsedAt', retentionHours: SESSION_LIFETIME_HOURS },
-  { table: 'notifications', timeColumn: 'createdAt', retentionHours: 30 * 24 },
+  {
+    table: 'notifications',
+    timeColumn: 'createdAt',
+    retentionHours: LIMITS.notificationRetentionDays * 24,
+  },
 ];
 
 export async function deleteStaleRows({ db, now }: Context): Promise<boolean> {

@@ -1,4 +1,4 @@
-import type { UploadPurpose } from '@jianglin/contract';
+import { LIMITS, type UploadPurpose } from '@jianglin/contract';
 import { addHours } from 'date-fns/addHours';
 import { type RawBuilder, sql } from 'kysely';
 
@@ -7,7 +7,7 @@ import { ApiError } from '../core/errors';
 import { matchAnyId } from '../db/expressions';
 
 /** Long enough for a draft to be finished later. */
-const UNATTACHED_LIFETIME_HOURS = 7 * 24;
+const UNATTACHED_LIFETIME_HOURS = LIMITS.unusedPhotoRetentionDays * 24;
 
 interface AttachmentTarget {
   purpose: UploadPurpose;
