@@ -48,6 +48,7 @@ export interface Server {
   app: FastifyInstance;
   db: Database;
   runDueTasks(): Promise<void>;
+  stopScheduler(): Promise<void>;
   getSocketCount(): number;
 }
 
@@ -77,6 +78,7 @@ export async function createServer(ports: ServerPorts): Promise<Server> {
     app,
     db,
     runDueTasks: scheduler.runDueTasks,
+    stopScheduler: scheduler.stop,
     getSocketCount: () => io.sockets.sockets.size,
   };
 }

@@ -5,6 +5,7 @@ import { migrateDatabase } from './db/migrate';
 import { exitOnUnusableSetting, readConfiguration } from './production/configuration';
 import { createMetricsApp } from './production/metrics';
 import { createProductionPorts } from './production/productionPorts';
+import { assertSecretKeyIsUnchanged } from './production/secretKeyCheck';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
@@ -31,7 +32,10 @@ await migrateDatabase(configuration.DATABASE_URL).catch((error) =>
   exitOnUnusableSetting('DATABASE_URL', error),
 );
 const server = await createServer(ports);
-const { app } = server;
+const { app, db } = server;
+await assertSecretKeyIsUnchanged({ db, ports }).catch((error) =>
+  exitOnUnusableSetting('SECRET_KEY', error),
+);
 
 if (configuration.METRICS_PORT !== undefined) {
   const metricsApp = createMetricsApp(server);

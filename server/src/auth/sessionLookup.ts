@@ -1,9 +1,10 @@
 import type { Role } from '@jianglin/contract';
-import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 
 import { hashText } from '../core/secrets';
+import { batchLookups } from '../db/batching';
 import type { Database } from '../db/database';
+import { matchAnyElement } from '../db/expressions';
 import { type Operands, precompileQuery } from '../db/precompiledQuery';
 import { NEXT_ORDER_DEADLINE } from '../orders/deadlines';
 
@@ -21,8 +22,7 @@ const sessionsQuery = precompileQuery(({ db, tokenHashes }: Operands<{ tokenHash
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['tokenHash', 'sessions.id as sessionId', 'userId', 'roles', 'lastUsedAt'])
     .select(NEXT_ORDER_DEADLINE.as('nextOrderDeadline'))
-    // The subquery hides the array's length, for which PostgreSQL would plan each call afresh.
-    .where('tokenHash', '=', sql<Buffer>`any(array(select unnest(${tokenHashes}::bytea[])))`)
+    .where('tokenHash', '=', matchAnyElement<Buffer>(sql`${tokenHashes}::bytea[]`))
     .where('users.deletedAt', 'is', null),
 );
 
@@ -35,17 +35,4 @@ async function findSessions(
   return tokenHashes.map((hash) => sessions.find(({ tokenHash }) => tokenHash.equals(hash)));
 }
 
-const LOADER_OPTIONS = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate };
-const loaders = new WeakMap<Database, DataLoader<string, SessionRow | undefined>>();
-
-/**
- * The lookups of one event loop iteration share a query. Nothing is cached, and the query starts
- * after each of its requests has arrived, so a revoked token is never accepted.
- */
-export function findSession(db: Database, token: string): Promise<SessionRow | undefined> {
-  const loader =
-    loaders.get(db) ??
-    new DataLoader((tokens: readonly string[]) => findSessions(db, tokens), LOADER_OPTIONS);
-  loaders.set(db, loader);
-  return loader.load(token);
-}
+export const findSession = batchLookups(findSessions);

@@ -1,8 +1,8 @@
 import {
   createCipheriv,
   createDecipheriv,
-  createHash,
   createHmac,
+  hash,
   randomBytes,
   randomInt,
   timingSafeEqual,
@@ -14,11 +14,11 @@ const NONCE_BYTES = 12;
 const AUTH_TAG_BYTES = 16;
 
 export function hashText(text: string): Buffer {
-  return createHash('sha256').update(text).digest();
+  return hash('sha256', text, 'buffer');
 }
 
 /** For values that are few enough to enumerate, such as phone numbers and codes. */
-export function hashWithSecretKey({ ports }: Context, text: string): Buffer {
+export function hashWithSecretKey({ ports }: Pick<Context, 'ports'>, text: string): Buffer {
   return createHmac('sha256', ports.settings.secretKey).update(text).digest();
 }
 

@@ -7,6 +7,11 @@ export function matchAnyId(ids: readonly string[]): RawBuilder<string> {
   return sql`any(${ids}::uuid[])`;
 }
 
+/** The subquery hides the array's length, for which PostgreSQL would plan each call afresh. */
+export function matchAnyElement<Element>(array: RawBuilder<Element[]>): RawBuilder<Element> {
+  return sql`any(array(select unnest(${array})))`;
+}
+
 export async function countRows<Schema, TableName extends keyof Schema>(
   db: Database,
   query: SelectQueryBuilder<Schema, TableName, object>,

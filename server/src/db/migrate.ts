@@ -4,11 +4,15 @@ import pg from 'pg';
 
 import { createInitialSchema } from './migrations/001-schema';
 import { installCatalogue } from './migrations/002-catalogue';
+import { addRequestRevisions } from './migrations/003-request-revisions';
+import { createSecretKeyCheck } from './migrations/004-secret-key-check';
 
 /** Append only: a released migration never changes. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-schema': { up: createInitialSchema },
   '002-catalogue': { up: installCatalogue },
+  '003-request-revisions': { up: addRequestRevisions },
+  '004-secret-key-check': { up: createSecretKeyCheck },
 };
 
 /** Safe in concurrent processes: Kysely's migrator holds an advisory lock. */

@@ -82,6 +82,8 @@ interface RequestsTable extends TimeWindow {
   budgetCny: number | null;
   status: RequestStatus;
   notifiedWorkerCount: number | null;
+  /** A trigger increments it on every update. */
+  revision: Generated<number>;
   expiresAt: Date;
   createdAt: Date;
 }
@@ -148,6 +150,7 @@ export interface Tables {
   tradeGroups: Omit<TradeGroup, 'trades' | 'inactiveTrades'>;
   trades: Trade & { sortOrder: Generated<number> };
   workerProfiles: WorkerProfilesTable;
+  secretKeyCheck: { fingerprint: Buffer };
   suspendedPhones: { phoneHash: Buffer; reason: string };
   workerCoverage: {
     workerId: string;

@@ -22,9 +22,9 @@ type HandlerContext<Name extends RouteName> = (typeof ROUTES)[Name]['access'] ex
   ? RequestContext
   : UserContext;
 
-/** A route with no response schema answers 204, or sends its own reply. */
+/** A handler returns its answer, nothing for a 204, or the reply that it has sent itself. */
 type HandlerResult<Name extends RouteName> =
-  RouteResponse<Name> extends void ? FastifyReply | void : Serializable<RouteResponse<Name>>;
+  (RouteResponse<Name> extends void ? void : Serializable<RouteResponse<Name>>) | FastifyReply;
 
 export type RouteHandlers = {
   [Name in RouteName]: (

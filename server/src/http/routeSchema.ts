@@ -8,7 +8,7 @@ const errorSchema = z.object({
   fields: z.record(z.string(), z.string()),
 });
 
-function convertToJsonSchema(schema: z.ZodType, io: 'input' | 'output'): object {
+export function convertToJsonSchema(schema: z.ZodType, io: 'input' | 'output'): object {
   return z.toJSONSchema(schema, { io, target: 'openapi-3.0' });
 }
 

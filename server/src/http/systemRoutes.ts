@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { ApiError } from '../core/errors';
+import { sendSerializedJson } from './jsonReply';
 import type { RouteHandlers } from './routeHandlers';
 
 let openApiJson: Buffer | undefined;
@@ -14,7 +15,7 @@ export const systemRoutes = {
   },
   getOpenApi: async (_context, { reply }) => {
     openApiJson ??= Buffer.from(JSON.stringify(reply.server.swagger()));
-    return reply.type('application/json; charset=utf-8').send(openApiJson);
+    return sendSerializedJson(reply, openApiJson);
   },
   getAppConfig: async ({ ports }) => {
     const { hotline, companyName, icpFilingNumber } = ports.settings;

@@ -1,31 +1,24 @@
-import { idField, type Job, type Page, type PageQuery } from '@jianglin/contract';
-import { NIL as NIL_ID } from 'uuid';
+import { idField, type PageQuery } from '@jianglin/contract';
 import { z } from 'zod';
 
-import type { QueryContext, Serializable, UserContext } from '../core/context';
+import type { QueryContext, UserContext } from '../core/context';
 import { ROW_COUNT } from '../db/database';
-import { createPage, decodeCursor } from '../db/pagination';
+import { decodeCursor } from '../db/pagination';
 import { precompileQuery } from '../db/precompiledQuery';
-import { convertChordSquaredToKm, roundDistanceKm } from '../matching/geometry';
+import { batchNearestSearches } from '../matching/batchedSearch';
 import {
-  createNearestSearch,
-  type NearestSearch,
+  FIRST_PAGE_CURSOR,
   selectMatchingRequests,
   selectNearestRequests,
 } from '../matching/nearestRequests';
-import { selectPublicRequestColumns } from '../requests/columns';
 import { assertWorkerIsVerified } from '../workers/profile';
+import { serializeFeedPage } from './feedPage';
 
-const feedCursorSchema = z.tuple([z.coerce.number().min(0).max(1), idField]);
+const feedCursorSchema = z
+  .tuple([z.coerce.number().min(0).max(1), idField])
+  .transform(([afterChordSquared, afterId]) => ({ afterChordSquared, afterId }));
 
-const feedQuery = precompileQuery((search: QueryContext<NearestSearch>) =>
-  search.db
-    .selectFrom(selectNearestRequests(search).as('page'))
-    .innerJoin('requests', 'requests.id', 'page.id')
-    .select([...selectPublicRequestColumns(search.now), 'chordSquared'])
-    .orderBy('chordSquared')
-    .orderBy('page.id'),
-);
+const findNearestRequests = batchNearestSearches(selectNearestRequests);
 
 const feedSummaryQuery = precompileQuery((context: QueryContext) =>
   context.db
@@ -33,22 +26,16 @@ const feedSummaryQuery = precompileQuery((context: QueryContext) =>
     .select(ROW_COUNT.as('jobCount')),
 );
 
-export async function listFeed(
-  context: UserContext,
-  { cursor }: PageQuery,
-): Promise<Page<Serializable<Job>>> {
-  const [afterChordSquared, afterId] = decodeCursor(cursor, feedCursorSchema) ?? [0, NIL_ID];
-  const rows = await feedQuery.execute({
-    ...context,
-    ...createNearestSearch(afterChordSquared, afterId),
+/** Returns the page of jobs that follows `cursor`, as JSON. */
+export function serializeFeed(context: UserContext, { cursor }: PageQuery): Promise<Buffer> {
+  const { db, now, userId } = context;
+  const search = { userId, now, ...(decodeCursor(cursor, feedCursorSchema) ?? FIRST_PAGE_CURSOR) };
+  return serializeFeedPage(context, async () => {
+    const requests = await findNearestRequests(db, search);
+    // Only a verified worker has coverage, so any match already proves verification.
+    if (requests.length === 0) await assertWorkerIsVerified(context);
+    return requests;
   });
-
-  // Only a verified worker has coverage, so any row already proves verification.
-  if (rows.length === 0) await assertWorkerIsVerified(context);
-  const jobs = rows.map((row) =>
-    Object.assign(row, { distanceKm: roundDistanceKm(convertChordSquaredToKm(row.chordSquared)) }),
-  );
-  return createPage(jobs, (job) => [job.chordSquared, job.id]);
 }
 
 export async function getFeedSummary(context: UserContext): Promise<{ jobCount: number }> {

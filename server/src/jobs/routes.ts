@@ -1,10 +1,12 @@
+import { sendSerializedJson } from '../http/jsonReply';
 import type { RouteHandlers } from '../http/routeHandlers';
-import { getFeedSummary, listFeed } from './feed';
+import { getFeedSummary, serializeFeed } from './feed';
 import { getJob, listJobs } from './jobViews';
 import { submitResponse, withdrawResponse } from './responses';
 
 export const jobRoutes = {
-  listFeed: (context, { query }) => listFeed(context, query),
+  listFeed: async (context, { query, reply }) =>
+    sendSerializedJson(reply, await serializeFeed(context, query)),
   getFeedSummary: (context) => getFeedSummary(context),
   listJobs: (context, { query }) => listJobs(context, query),
   getJob: (context, { params }) => getJob(context, params.id),

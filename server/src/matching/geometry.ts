@@ -31,11 +31,6 @@ export function convertChordSquaredToKm(chordSquared: number): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(chordSquared) / 2);
 }
 
-/** Returns half the height, in degrees, of the box around a circle. */
-export function getLatMargin(radiusKm: number): number {
-  return radiusKm / EARTH_RADIUS_KM / convertToRadians(1) + MARGIN_TOLERANCE_DEGREES;
-}
-
 /** Returns half the height and width, in degrees, of the box around a circle. */
 export function getBoundingMargins(
   lat: number,
@@ -44,7 +39,7 @@ export function getBoundingMargins(
   const latitudeAngle = radiusKm / EARTH_RADIUS_KM;
   const longitudeAngle = Math.asin(Math.sin(latitudeAngle) / Math.cos(convertToRadians(lat)));
   return {
-    latMargin: getLatMargin(radiusKm),
+    latMargin: latitudeAngle / convertToRadians(1) + MARGIN_TOLERANCE_DEGREES,
     lngMargin: longitudeAngle / convertToRadians(1) + MARGIN_TOLERANCE_DEGREES,
   };
 }

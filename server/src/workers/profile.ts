@@ -2,10 +2,11 @@ import { LIMITS, type WorkerProfileInput } from '@jianglin/contract';
 import { subHours } from 'date-fns/subHours';
 
 import { assertTradesAreActive } from '../catalogue/catalogue';
-import type { UserContext } from '../core/context';
+import type { QueryContext, UserContext } from '../core/context';
 import { createWorkerDisplayName } from '../core/displayName';
 import { ApiError, createNotFoundError } from '../core/errors';
 import type { Row } from '../db/database';
+import { precompileQuery } from '../db/precompiledQuery';
 import { publishOperatorQueueChange } from '../realtime/events';
 import { replacePhotos } from '../uploads/attachments';
 import { lockWorkerProfile, syncCoverage } from './coverage';
@@ -98,11 +99,17 @@ export async function setAvailability(context: UserContext, isPaused: boolean): 
   return profile;
 }
 
-export async function assertWorkerIsVerified({ db, userId }: UserContext): Promise<void> {
-  await db
+const verifiedWorkerQuery = precompileQuery(({ db, userId }: QueryContext) =>
+  db
     .selectFrom('workerProfiles')
     .select('userId')
     .where('userId', '=', userId)
-    .where('verification', '=', 'verified')
-    .executeTakeFirstOrThrow(() => new ApiError('worker_not_verified'));
+    .where('verification', '=', 'verified'),
+);
+
+export async function assertWorkerIsVerified(context: UserContext): Promise<void> {
+  await verifiedWorkerQuery.executeTakeFirstOrThrow(
+    context,
+    () => new ApiError('worker_not_verified'),
+  );
 }

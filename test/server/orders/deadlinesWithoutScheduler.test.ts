@@ -1,4 +1,4 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { ApiClient } from '@/dev/api/apiClient';
 
@@ -26,11 +26,10 @@ import {
 import { HOUR_SECONDS } from '../../support/clockControl';
 import { startServerForFile } from '../../support/serverPerFile';
 
-vi.mock('@jianglin/server/scheduler/tasks', () => ({ TASKS: [] }));
-
 const server = await startServerForFile();
+await server.stopScheduler();
 
-/** Runs the scheduler too: the unchanged row proves that it has no task in this file. */
+/** The unchanged row proves that the scheduler has not run. */
 async function advancePastDeadline(table, { id, status }) {
   await server.advanceClock(72 * HOUR_SECONDS);
   const row = await server.db

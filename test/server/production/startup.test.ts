@@ -84,3 +84,12 @@ test('three processes that start together on an empty database migrate it once',
     expect(groups).toHaveLength(12);
   }
 });
+
+test('a secret key other than that of an earlier start stops the start', async () => {
+  await deployment.startServer();
+
+  expect(await runServerToExit({ ...environment, SECRET_KEY: 'x'.repeat(32) })).toMatchObject({
+    exitCode: 1,
+    stderr: 'SECRET_KEY is unusable: it differs from the key recorded in this database\n',
+  });
+});
