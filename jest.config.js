@@ -13,8 +13,14 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
 /** Jest accepts `watchPlugins` and `passWithNoTests` only outside a project. */
 function createProject({ watchPlugins, passWithNoTests, ...preset }) {
+  const [babelJestPath, babelOptions] = preset.transform[SOURCE_PATTERN];
+  // As Metro does. Without an engine, Babel also rewrites syntax that Hermes runs as it is.
+  const caller = { ...babelOptions.caller, engine: 'hermes' };
+  const babelTransform = [babelJestPath, { ...babelOptions, caller }];
   return {
     ...preset,
     testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
@@ -26,7 +32,7 @@ function createProject({ watchPlugins, passWithNoTests, ...preset }) {
       // Metro's entry. The CommonJS build's worklets capture the whole react-native module.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { ...preset.transform, [SOURCE_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),
@@ -39,7 +45,7 @@ function createProject({ watchPlugins, passWithNoTests, ...preset }) {
 module.exports = {
   projects: [createProject(getIOSPreset()), createProject(getAndroidPreset())],
   // Jest's default leaves one core idle, which halves the speed on a machine with two.
-  maxWorkers: 3,
+  maxWorkers: '100%',
   // With a cold cache, a file's first test also compiles React Native's lazily loaded modules.
   testTimeout: 300_000,
 };

@@ -13,6 +13,9 @@ const serverTestOptions = {
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
+    // Importing the server again for each file would take longer than most files' tests.
+    isolate: false,
+    unstubEnvs: true,
     projects: [
       { extends: true, test: { name: 'unit', include: ['test/{contract,lib}/**/*.test.ts'] } },
       {

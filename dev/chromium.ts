@@ -1,9 +1,10 @@
 import which from 'which';
 
-/** CHROMIUM_PATH, or else the Chromium on PATH. */
+/** CHROMIUM_PATH, or else the Chromium on PATH. The headless shell opens a page much faster. */
 export function findChromium(): string {
   const executablePath = [
     process.env.CHROMIUM_PATH,
+    'chromium-headless-shell',
     'chromium',
     'chromium-browser',
     'google-chrome',

@@ -1,9 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { generatePhone } from '../support/builders';
+import { zh } from '@/data/translations/zh';
+
+import { createUser, generatePhone } from '../support/builders';
 import { expect, test } from './support/fixtures';
 import { openScreen, seedScreenTour } from './support/screenTour';
+import { closeSheet, listSheetButtons, openSheet } from './support/sheetTour';
 
 const SMALL_PHONE = { width: 360, height: 640 };
 
@@ -18,7 +21,7 @@ async function listSeriousFaults(page: Page) {
 }
 
 for (const role of ['customer', 'worker', 'operator'] as const) {
-  test(`axe finds no serious fault on any ${role} screen`, async ({ server, openApp }) => {
+  test(`axe finds no serious fault on any ${role} screen or sheet`, async ({ server, openApp }) => {
     test.slow();
     const { account, links } = (await seedScreenTour(server))[role];
     const page = await openApp({ account, language: 'zh', viewport: SMALL_PHONE });
@@ -27,9 +30,29 @@ for (const role of ['customer', 'worker', 'operator'] as const) {
       await openScreen(page, link);
       await expect(page).toHaveURL(`/${link}`);
       expect.soft(await listSeriousFaults(page), screenName).toEqual([]);
+
+      for (const buttonName of listSheetButtons(zh)[role][screenName] ?? []) {
+        await openSheet(page, buttonName);
+        expect.soft(await listSeriousFaults(page), `${screenName}, ${buttonName}`).toEqual([]);
+        await closeSheet(page);
+      }
     }
   });
 }
+
+test("axe finds no serious fault on the catalogue editor's open group or its sheet", async ({
+  server,
+  openApp,
+}) => {
+  const account = await createUser(server, 'operator');
+  const page = await openApp({ account, path: 'catalogue-editor', viewport: SMALL_PHONE });
+
+  await page.getByRole('button', { name: 'Locks' }).click();
+  expect.soft(await listSeriousFaults(page), 'group').toEqual([]);
+
+  await openSheet(page, 'Add a trade');
+  expect.soft(await listSeriousFaults(page), 'sheet').toEqual([]);
+});
 
 test('axe finds no serious fault on any screen of the first launch', async ({
   server,
@@ -40,7 +63,9 @@ test('axe finds no serious fault on any screen of the first launch', async ({
   await page.getByRole('button', { name: 'Skip' }).waitFor();
   expect.soft(await listSeriousFaults(page), 'introduction').toEqual([]);
 
-  await page.getByRole('button', { name: 'Skip' }).click();
+  await openSheet(page, 'Skip');
+  expect.soft(await listSeriousFaults(page), 'consent').toEqual([]);
+
   await page.getByRole('button', { name: 'Agree and continue' }).click();
   await page.getByLabel('Mobile number').fill(phone);
   expect.soft(await listSeriousFaults(page), 'signIn').toEqual([]);

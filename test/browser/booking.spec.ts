@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { createJpeg, createUser, generatePhone } from '../support/builders';
+import { createUser, generatePhone } from '../support/builders';
 import type { TestServer } from '../support/testServer';
 import { pressDialogButton } from './orders/orderPages';
 import { expect, test } from './support/fixtures';
+import { uploadPhoto } from './support/photos';
 
 const DESCRIPTION = '水管爆了，正在大量漏水';
 const ADDRESS_LINE = '测试路 18 号 502 室';
@@ -45,13 +46,8 @@ async function submitOnboarding(page: Page) {
   await pressButton(page, /^我是师傅/);
   await page.getByRole('textbox', { name: '真实姓名' }).fill('王测试');
   await page.getByRole('checkbox', { name: '同意用我的身份证照片做实名核验' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  const upload = page.waitForResponse('**/uploads');
   const idPhotoField = page.getByRole('group', { name: '身份证人像面' });
-  await idPhotoField.getByRole('button', { name: '拍照' }).click();
-  const photo = { name: 'id.jpg', mimeType: 'image/jpeg', buffer: await createJpeg() };
-  await (await fileChooser).setFiles(photo);
-  await upload;
+  await uploadPhoto(idPhotoField.getByRole('button', { name: '拍照' }));
   await pressButton(page, /^会做的活儿/);
   await page.getByRole('searchbox').fill('水管');
   await page.getByRole('checkbox', { name: '水管维修' }).click();

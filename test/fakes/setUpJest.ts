@@ -46,6 +46,9 @@ console.warn = (message, ...details) => {
   if (!BOTTOM_SHEET_WARNINGS.test(message)) logWarning(message, ...details);
 };
 
+// React records a stack for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+
 // Timers are fake, so this is simulated time.
 configure({ asyncUtilTimeout: 5000 });
 

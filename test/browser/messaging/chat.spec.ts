@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { createJpeg, createOrder } from '@/test/support/builders';
+import { createOrder } from '@/test/support/builders';
 
 import { expect, test } from '../support/fixtures';
+import { choosePhoto } from '../support/photos';
 import { insertHistory, sendMessages } from './chatSetup';
 
 async function sendText(page: Page, text: string) {
@@ -12,11 +13,7 @@ async function sendText(page: Page, text: string) {
 }
 
 async function sendPhoto(page: Page, buttonName: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'tap.jpg', mimeType: 'image/jpeg', buffer: await createJpeg() });
+  await choosePhoto(page.getByRole('button', { name: buttonName }));
   await expect(page.getByRole('button', { name: 'View photo from you' })).toBeVisible();
 }
 

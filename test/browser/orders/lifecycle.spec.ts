@@ -7,13 +7,9 @@ import {
 } from '../../support/builders';
 import { HOUR_SECONDS } from '../../support/clockControl';
 import { expect, test } from '../support/fixtures';
-import { takePhoto } from '../worker/takePhoto';
-import {
-  getTimelineStep,
-  openOrderPages,
-  pressDialogButton,
-  waitForPushRegistration,
-} from './orderPages';
+import { waitForPushRegistration } from '../support/pushRegistration';
+import { getCameraButton, uploadPhoto } from '../support/photos';
+import { getTimelineStep, openOrderPages, pressDialogButton } from './orderPages';
 
 test('both parties follow an order live from assigned to confirmed', async ({
   server,
@@ -26,7 +22,7 @@ test('both parties follow an order live from assigned to confirmed', async ({
   await expect(customerPage.getByRole('heading', { name: 'Work is under way' })).toBeVisible();
 
   await workerPage.getByRole('button', { name: 'Mark as completed' }).click();
-  await takePhoto(workerPage.getByRole('dialog', { name: 'Finish the job' }));
+  await uploadPhoto(getCameraButton(workerPage.getByRole('dialog', { name: 'Finish the job' })));
   await pressDialogButton(workerPage, 'Send for confirmation');
   const completionPhotos = customerPage.getByRole('group', { name: 'The finished work' });
   await expect(completionPhotos.getByRole('img', { name: 'Photo 1' })).toBeVisible();

@@ -2,9 +2,6 @@ import type { Page } from '@playwright/test';
 
 import type { Account } from '@/dev/api/accounts';
 
-import type { TestServer } from '../../support/testServer';
-import { expect } from '../support/fixtures';
-
 interface Booking {
   customer: Account;
   worker: Account;
@@ -31,10 +28,4 @@ export function pressDialogButton(page: Page, name: string) {
 
 export function getTimelineStep(page: Page, title: string) {
   return page.getByRole('listitem').filter({ hasText: title });
-}
-
-/** A push reaches only a device that was registered before the notification was created. */
-export function waitForPushRegistration({ db }: TestServer, account: Account) {
-  const devices = db.selectFrom('deviceTokens').select('token').where('userId', '=', account.id);
-  return expect.poll(() => devices.execute()).toHaveLength(1);
 }

@@ -2,7 +2,7 @@ import { getOrder } from '../../support/apiActions';
 import { createOrder } from '../../support/builders';
 import { advanceToChinaTime } from '../../support/clockControl';
 import { expect, test } from '../support/fixtures';
-import { takePhoto } from '../worker/takePhoto';
+import { getCameraButton, uploadPhoto } from '../support/photos';
 import { getTimelineStep, openOrderPages, pressDialogButton } from './orderPages';
 
 test('a proposed price applies only once the other party accepts', async ({ server, openApp }) => {
@@ -13,7 +13,7 @@ test('a proposed price applies only once the other party accepts', async ({ serv
   const sheet = workerPage.getByRole('dialog', { name: 'Propose a new price' });
   await sheet.getByLabel('New total price').fill('２６０元');
   await sheet.getByLabel('Reason').fill('The valve has rusted through');
-  await takePhoto(sheet);
+  await uploadPhoto(getCameraButton(sheet));
   await pressDialogButton(workerPage, 'Send proposal');
 
   const proposal = customerPage.getByRole('group', { name: 'Open proposal' });

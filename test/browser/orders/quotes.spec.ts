@@ -10,7 +10,8 @@ import {
 } from '../../support/builders';
 import type { TestServer } from '../../support/testServer';
 import { expect, test } from '../support/fixtures';
-import { pressDialogButton, waitForPushRegistration } from './orderPages';
+import { waitForPushRegistration } from '../support/pushRegistration';
+import { pressDialogButton } from './orderPages';
 
 async function createNamedWorker(server: TestServer, displayName: string, distanceKm = 1) {
   const worker = await createVerifiedWorker(server, {

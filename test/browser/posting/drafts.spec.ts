@@ -1,5 +1,6 @@
 import { publishRequest } from '../../support/builders';
 import { expect, test } from '../support/fixtures';
+import { choosePhoto, getCameraButton, uploadPhoto } from '../support/photos';
 import {
   createReturningCustomer,
   DESCRIPTION,
@@ -8,7 +9,6 @@ import {
   getTapRepairPath,
   listRequests,
   publishForm,
-  takePhoto,
 } from './postingSteps';
 
 test('acceptance check 11: offline, requests are cached, Publish is disabled and the draft persists', async ({
@@ -43,11 +43,11 @@ test('a draft comes back after a reload with its uploaded and its local photo', 
   const customer = await createReturningCustomer(server);
   const page = await openApp({ account: customer, path: await getTapRepairPath(server) });
   await getDescriptionField(page).fill(DESCRIPTION);
-  await Promise.all([page.waitForResponse('**/uploads'), takePhoto(page)]);
+  await uploadPhoto(getCameraButton(page));
   await expect(page.getByText('Uploading')).toBeHidden();
   // The second upload gets no answer, so that photo exists only on the device.
   await page.route('**/uploads', () => {}, { times: 1 });
-  await Promise.all([page.waitForRequest('**/uploads'), takePhoto(page)]);
+  await Promise.all([page.waitForRequest('**/uploads'), choosePhoto(getCameraButton(page))]);
 
   await page.goto('/');
   await Promise.all([
@@ -75,7 +75,7 @@ test('a photo that fails after 3 retries is marked and can be removed', async ({
   });
   await getDescriptionField(page).fill(DESCRIPTION);
 
-  await takePhoto(page);
+  await choosePhoto(getCameraButton(page));
   await expect(page.getByText('Upload failed')).toBeVisible();
   expect(attemptCount).toBe(4);
 

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Account } from '@/dev/api/accounts';
 import { getTradeId } from '@/dev/api/scenarios';
 
-import { createJpeg, createUser } from '../../support/builders';
+import { createUser } from '../../support/builders';
 import type { TestServer } from '../../support/testServer';
 
 export const DESCRIPTION = 'The kitchen tap drips all night';
@@ -31,14 +31,6 @@ export function getPublishButton(page: Page) {
 export async function publishForm(page: Page) {
   await getPublishButton(page).click();
   await page.waitForURL('**/request/*');
-}
-
-export async function takePhoto(page: Page) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Take photo' }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'tap.jpg', mimeType: 'image/jpeg', buffer: await createJpeg() });
 }
 
 export async function listRequests(customer: Account) {

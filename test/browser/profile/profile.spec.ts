@@ -1,7 +1,8 @@
 import type { Locator } from '@playwright/test';
 
-import { createJpeg, createUser, publishRequest } from '../../support/builders';
+import { createUser, publishRequest } from '../../support/builders';
 import { expect, test } from '../support/fixtures';
+import { uploadPhoto } from '../support/photos';
 
 function getFontSize(text: Locator) {
   return text.evaluate((element) => parseFloat(getComputedStyle(element).fontSize));
@@ -12,14 +13,7 @@ test('a new name and photo show in Profile', async ({ server, openApp }) => {
   const page = await openApp({ account: customer, path: 'profile' });
   await page.getByRole('button', { name: 'Edit profile' }).click();
 
-  const fileChooser = page.waitForEvent('filechooser');
-  const upload = page.waitForResponse('**/uploads');
-  await page.getByRole('button', { name: 'From album' }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'portrait.jpg', mimeType: 'image/jpeg', buffer: await createJpeg() });
-  await upload;
-  await expect(page.getByText('Uploading')).toBeHidden();
+  await uploadPhoto(page.getByRole('button', { name: 'From album' }));
   await page.getByRole('textbox', { name: 'Name' }).fill('林测试');
   await page.getByRole('button', { name: 'Save' }).click();
 

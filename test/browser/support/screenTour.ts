@@ -69,6 +69,8 @@ export async function seedScreenTour(server: TestServer) {
         jobDetail: `job/${quotedRequestId}`,
         myJobs: 'my-jobs',
         assignedOrder: `order/${getOrderId('assigned')}`,
+        orderInProgress: `order/${getOrderId('in_progress')}`,
+        ownPage: `worker/${plumber.id}`,
         cancelledOrder: `order/${getOrderId('cancelled')}`,
         workerProfile: 'worker-onboarding',
         certificates: 'certificates',
@@ -92,9 +94,14 @@ export async function seedScreenTour(server: TestServer) {
   };
 }
 
-/** Opens a link, and waits until its screen has a control and no skeleton. */
+/** Opens a link in the running app, and waits until its screen has a control and no skeleton. */
 export async function openScreen(page: Page, link: string) {
-  await page.goto(`/${link}`);
+  await expect(page.getByRole('button').first()).toBeVisible();
+  await page.evaluate(async (path) => {
+    history.pushState(null, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise(requestAnimationFrame);
+  }, `/${link}`);
   await expect(page.getByRole('button').first()).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 }

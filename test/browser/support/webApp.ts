@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -15,7 +16,9 @@ const metroUrl = process.env.METRO_URL;
 
 export async function buildWebApp() {
   if (metroUrl) return;
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web'], {
+  // Metro's default is one worker on a machine with two cores.
+  const workerOption = `--max-workers=${availableParallelism()}`;
+  await promisify(execFile)('npx', ['expo', 'export', '--platform=web', workerOption], {
     cwd: path.dirname(BUILD_DIRECTORY),
     env: { ...process.env, ...EXPO_ENVIRONMENT },
   });

@@ -7,6 +7,7 @@ import {
   publishRequest,
 } from '../../support/builders';
 import { expect, test } from '../support/fixtures';
+import { waitForPushRegistration } from '../support/pushRegistration';
 
 const DESCRIPTION = 'The kitchen tap drips all night';
 
@@ -14,11 +15,10 @@ test('acceptance check 3: a worker 4 km away gets a push, and the job appears in
   server,
   openApp,
 }) => {
-  const page = await openApp({ account: await createVerifiedWorker(server) });
+  const worker = await createVerifiedWorker(server);
+  const page = await openApp({ account: worker });
   await expect(page.getByText('No jobs nearby right now')).toBeVisible();
-  await expect
-    .poll(() => server.db.selectFrom('deviceTokens').select('token').execute())
-    .toHaveLength(1);
+  await waitForPushRegistration(server, worker);
 
   await publishRequest(server, await createUser(server, 'customer'), {
     description: DESCRIPTION,

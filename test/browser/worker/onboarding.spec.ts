@@ -1,7 +1,7 @@
 import { decideVerification } from '../../support/apiActions';
 import { createUser, publishRequest } from '../../support/builders';
 import { expect, test } from '../support/fixtures';
-import { takePhoto } from './takePhoto';
+import { getCameraButton, uploadPhoto } from '../support/photos';
 
 test('a worker applies, is rejected, corrects the ID photo and is approved, with no refresh', async ({
   server,
@@ -19,7 +19,7 @@ test('a worker applies, is rejected, corrects the ID photo and is approved, with
   await page.getByRole('button', { name: /^Worker/ }).click();
   await page.getByRole('textbox', { name: 'Real name' }).fill('王测试');
   await page.getByRole('checkbox', { name: 'I agree to the use of my ID photo' }).click();
-  await takePhoto(idPhotoField);
+  await uploadPhoto(getCameraButton(idPhotoField));
   await page.getByRole('button', { name: 'Submit for verification' }).click();
   await expect(page.getByText('Choose a trade')).toBeInViewport();
   await page.getByRole('button', { name: 'Trades,' }).click();
@@ -29,7 +29,7 @@ test('a worker applies, is rejected, corrects the ID photo and is approved, with
   await page.getByRole('button', { name: 'Use my location' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Xihu District' }).first().click();
   await page.getByRole('button', { name: 'Increase Service radius' }).click();
-  await takePhoto(page.getByRole('group', { name: 'Portrait' }));
+  await uploadPhoto(getCameraButton(page.getByRole('group', { name: 'Portrait' })));
   await page.getByRole('button', { name: 'Submit for verification' }).click();
 
   await expect(page.getByText('Verification pending')).toBeVisible();
@@ -42,7 +42,7 @@ test('a worker applies, is rejected, corrects the ID photo and is approved, with
   await decideVerification(server, worker.id, 'rejected', 'The ID photo is blurred');
   await expect(page.getByText('The ID photo is blurred')).toBeVisible();
   await page.getByRole('button', { name: 'Correct and resubmit' }).click();
-  await takePhoto(idPhotoField);
+  await uploadPhoto(getCameraButton(idPhotoField));
   await page.getByRole('button', { name: 'Resubmit', exact: true }).click();
   await expect(page.getByText('Verification pending')).toBeVisible();
   const corrected = await worker.callRoute('getMe', {});
