@@ -6,6 +6,7 @@ import {
   type SavedAddress,
 } from '@jianglin/contract';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { findSavedAddress, pickAddress } from '@/lib/address';
 import { playSuccessHaptic } from '@/lib/haptics';
@@ -35,7 +36,8 @@ export function useRequestForm(
   initialValues: RequestValues,
   unsavedMode: AddressMode,
 ): RequestFormState {
-  const { showError } = useToast();
+  const { t } = useTranslation();
+  const { showToast } = useToast();
   const savedAddresses = useAddresses().data?.items ?? [];
   const createAddress = useCreateAddress();
   const form = useContractForm(requestFormSchema, clearEndedSlot(initialValues, getServerNow()));
@@ -54,7 +56,9 @@ export function useRequestForm(
       playSuccessHaptic();
       if (addressMode !== 'new' || !canSaveAddress) return;
       // The screen closes next, and `mutate` reports no error after an unmount.
-      createAddress.mutateAsync({ body: pickAddress(body) }).catch(showError);
+      createAddress
+        .mutateAsync({ body: pickAddress(body) })
+        .catch(() => showToast({ tone: 'warning', message: t('customer.address.saveFailed') }));
     },
   };
 }

@@ -49,5 +49,5 @@ export function formatDistrict(code: string, language: Language): string {
 
 /** Turns +8613800138000 into 138 0013 8000. */
 export function formatPhone(phone: string): string {
-  return phone.replace(/^\+86(\d{3})(\d{4})(\d{4})$/, '$1 $2 $3');
+  return phone.replace(/^\+86(\d{3})(\d{4})(\d{4})$/, '$1\u00a0$2\u00a0$3');
 }

@@ -29,6 +29,16 @@ test.each([
 });
 
 describe('inbox', () => {
+  test('an unknown unread count is not shown as all read', async () => {
+    await renderApp({
+      path: 'inbox',
+      answers: { getBadges: buildFailure('timeout'), listNotifications: buildPage(NEW_JOBS) },
+    });
+    await screen.findByRole('button', { name: /3 new jobs/ });
+
+    expect(screen.queryByText("You're up to date")).toBeNull();
+  });
+
   test('opening a burst of new jobs marks all of them read', async () => {
     const { api } = await renderApp({
       user: buildWorker(),

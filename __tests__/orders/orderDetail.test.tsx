@@ -2,6 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import type { Order, OrderParty, OrderStatus } from '@jianglin/contract';
 import { screen, userEvent } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { buildFailure } from '@/test/fakes/fakeApi';
 import {
   buildCustomer,
   buildOrder,
@@ -121,4 +122,11 @@ test('offline, status actions are disabled and Call is not', async () => {
 
   expect(screen.getByRole('button', { name: 'Mark as started' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Call' })).toBeEnabled();
+});
+
+test('a link to an order that is not found gives the likely cause, and no retry', async () => {
+  await renderApp({ path: `order/${IDS.order}`, answers: { getOrder: buildFailure('not_found') } });
+
+  expect(await screen.findByText(/belong to another account/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { buildFailure } from '@/test/fakes/fakeApi';
 import { buildPage, buildSavedAddress, IDS, SAMPLE_ADDRESS } from '@/test/fakes/records';
 import {
   describeAndPublish,
@@ -39,6 +40,17 @@ test('a new address is published and saved with its fix', async () => {
   await describeAndPublish();
   expect(api.getCalls('publishRequest')).toMatchObject([{ body: SAMPLE_ADDRESS }]);
   expect(api.getCalls('createAddress')).toMatchObject([{ body: SAMPLE_ADDRESS }]);
+});
+
+test('a failure to save the address is not reported as a failure to publish', async () => {
+  const { api } = await renderFirstRequest();
+  api.setAnswers({
+    createAddress: () =>
+      new Promise((resolve) => setTimeout(resolve, 2000, buildFailure('timeout'))),
+  });
+  await enterLocatedAddress();
+  await describeAndPublish();
+  expect(await screen.findByText(/^Your request was sent, but/)).toBeOnTheScreen();
 });
 
 test('an address is not saved when the customer declines', async () => {

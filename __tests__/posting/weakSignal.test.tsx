@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFailure } from '@/test/fakes/fakeApi';
-import { buildPage, buildRequestDetail } from '@/test/fakes/records';
+import { buildPage, buildRequestDetail, IDS, PHOTO_URL } from '@/test/fakes/records';
 import { advanceTime, renderApp } from '@/test/fakes/renderApp';
 import { describeAndPublish, pressControl, renderPostRequest } from './postingSteps';
 
@@ -35,4 +35,17 @@ test('a successful retry of Publish clears the timeout message', async () => {
 
   expect(await screen.findByText('Request Detail')).toBeOnTheScreen();
   expect(screen.queryByText('That timed out. Try again')).toBeNull();
+});
+
+test('a photo that failed to load is loaded again without a press', async () => {
+  await renderApp({
+    path: `request/${IDS.request}`,
+    answers: { getRequest: buildRequestDetail({ photoUrls: [PHOTO_URL] }) },
+  });
+  await fireEvent(await screen.findByLabelText('Photo 1'), 'error', { nativeEvent: {} });
+  expect(screen.getByLabelText('The photo could not be loaded')).toBeOnTheScreen();
+
+  await advanceTime(5000);
+
+  expect(screen.getByLabelText('Photo 1')).toBeOnTheScreen();
 });

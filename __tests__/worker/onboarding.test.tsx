@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { buildFailure } from '@/test/fakes/fakeApi';
 import { buildWorker, buildWorkerProfile, PHOTO_URL } from '@/test/fakes/records';
 import { renderApp } from '@/test/fakes/renderApp';
 
@@ -81,4 +82,15 @@ test('a discarded edit does not come back', async () => {
   await restartApp({ path });
 
   expect(await screen.findByText('10 km')).toBeOnTheScreen();
+});
+
+test('without the catalogue, the chosen trades are counted and not listed without names', async () => {
+  await renderApp({
+    user: buildWorker(),
+    path,
+    answers: { getCatalogue: buildFailure('timeout') },
+  });
+
+  expect(await screen.findByText('1 chosen')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Remove(?! photo| pin)/ })).toBeNull();
 });

@@ -24,7 +24,7 @@ export function RoleTabBar({
   navigation,
 }: BottomTabBarProps & { activeRole: Role }): ReactNode {
   const { t } = useTranslation();
-  const { unreadMessageCount } = useBadges();
+  const { unreadMessageCount = 0 } = useBadges();
   const postAction = {
     label: t('common.tabs.PostRequest'),
     onPress: () => navigation.navigate('PostRequest'),

@@ -8,7 +8,7 @@ import { useBadges } from '@/hooks/useBadges';
 export function NotificationBell(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const unreadCount = useBadges().unreadNotificationCount;
+  const unreadCount = useBadges().unreadNotificationCount ?? 0;
   const label = t('common.notifications');
   return (
     <IconButton

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,6 +42,16 @@ export function QueryView<Data>({
     );
   }
   if (!query.error) return skeleton;
+  if (isClientError(query.error) && query.error.code === 'not_found') {
+    return (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title={query.error.message}
+        message={t('common.errors.notFoundHint')}
+      />
+    );
+  }
   return (
     <ErrorState
       title={t('common.errors.loadFailed')}

@@ -14,6 +14,7 @@ export function InboxSummary(): ReactNode {
   const { t } = useTranslation();
   const unreadCount = useBadges().unreadNotificationCount;
   const markRead = useMarkNotificationsRead();
+  if (unreadCount === undefined) return null;
   const hasUnread = unreadCount > 0;
   return (
     <View className="flex-row flex-wrap items-center gap-3 rounded-2xl bg-sageDark p-4">

@@ -21,7 +21,7 @@ export function NotificationReadMarker({
 }: NotificationReadMarkerProps): ReactNode {
   const isVisible = useIsScreenVisible();
   const isOnline = useIsOnline();
-  const { unreadNotificationCount } = useBadges();
+  const { unreadNotificationCount = 0 } = useBadges();
   const { mutate } = useMarkNotificationsRead();
   const unreadCount = isVisible && isOnline ? unreadNotificationCount : 0;
   const previousUnreadCountRef = useRef(0);

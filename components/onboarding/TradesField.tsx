@@ -16,6 +16,7 @@ import type { ProfileValues } from '@/lib/workerProfileForm';
 function ChosenTrade({ tradeId, onRemove }: { tradeId: string; onRemove: () => void }): ReactNode {
   const { t } = useTranslation();
   const name = useTrade(tradeId)?.fullName;
+  if (!name) return null;
   return (
     <Touchable
       aria-label={t('worker.onboarding.removeTrade', { name })}

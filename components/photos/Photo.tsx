@@ -2,12 +2,15 @@ import type { PhotoSize } from '@jianglin/contract';
 import { clsx } from 'clsx';
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
+
+const RETRY_DELAY_MS = 5000;
+const MAX_RETRY_COUNT = 3;
 
 interface PhotoProps {
   /** An upload URL or a local file name. */
@@ -39,9 +42,24 @@ export function Photo({
   // A failure holds for one photo and one connection state, so that reconnecting loads it again.
   const attempt = `${photo}:${isOnline}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
+  const [retryCount, setRetryCount] = useState(0);
+  const hasFailed = failedAttempt === attempt;
+  // Each load of a sensitive photo is audited, so only the user repeats it.
+  const shouldRetry = hasFailed && isOnline && !isSensitive && retryCount < MAX_RETRY_COUNT;
+
+  // A weak signal loses downloads without going offline.
+  useEffect(() => {
+    if (!shouldRetry) return undefined;
+    const timer = setTimeout(() => {
+      setRetryCount((count) => count + 1);
+      setFailedAttempt(undefined);
+    }, RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [shouldRetry]);
+
   return (
     <View className={clsx('overflow-hidden', contentFit === 'cover' && 'bg-fill', className)}>
-      {failedAttempt === attempt ? (
+      {hasFailed ? (
         <View
           accessible
           role="img"

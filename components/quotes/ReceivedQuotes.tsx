@@ -31,6 +31,7 @@ export function ReceivedQuotes({ request }: { request: RequestDetail }): ReactNo
   );
   const isComparing = choices.length > 1;
   const lowestQuoteCny = Math.min(...choices.map(({ quoteCny }) => quoteCny));
+  const hasDifferentPrices = choices.some(({ quoteCny }) => quoteCny > lowestQuoteCny);
 
   const handleChoose = useCallback(
     async ({ id, worker, quoteCny }: ReceivedResponse) => {
@@ -63,7 +64,7 @@ export function ReceivedQuotes({ request }: { request: RequestDetail }): ReactNo
             key={response.id}
             response={response}
             isDistanceApproximate={request.isApproximate}
-            isLowest={isComparing && response.quoteCny === lowestQuoteCny}
+            isLowest={hasDifferentPrices && response.quoteCny === lowestQuoteCny}
             canChoose={choices.includes(response)}
             pendingResponseId={isPending ? variables?.params.id : undefined}
             onChoose={handleChoose}

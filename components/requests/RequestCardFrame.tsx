@@ -79,7 +79,6 @@ export function RequestCardFrame({
         <Text
           weight={isFooterHighlighted ? 'semibold' : 'medium'}
           color={isFooterHighlighted ? 'sage' : 'slate'}
-          numberOfLines={2}
           className="flex-1"
         >
           {footerText}

@@ -45,7 +45,7 @@ function renderTab(item: TabBarItem): ReactNode {
       >
         {item.label}
       </Text>
-      <Badge count={item.badgeCount ?? 0} className="absolute left-1/2 top-0.5" />
+      <Badge count={item.badgeCount ?? 0} className="absolute left-1/2 top-0.5 ml-1" />
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,15 +17,24 @@ export function UnderlineTabs<Value extends string>({
   value,
   onChange,
 }: UnderlineTabsProps<Value>): ReactNode {
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  function selectTab(tabValue: Value, index: number): void {
+    if (index < tabs.length / 2) scrollRef.current?.scrollTo({ x: 0 });
+    else scrollRef.current?.scrollToEnd();
+    onChange(tabValue);
+  }
+
   return (
     <View className="border-b border-border">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow"
       >
         <View role="tablist" className="grow flex-row">
-          {tabs.map((tab) => {
+          {tabs.map((tab, index) => {
             const isSelected = tab.value === value;
             const hasCount = tab.count !== undefined;
             const countColor = tab.count ? 'ink' : 'muted';
@@ -34,7 +43,7 @@ export function UnderlineTabs<Value extends string>({
                 key={tab.value}
                 role="tab"
                 aria-selected={isSelected}
-                onPress={() => onChange(tab.value)}
+                onPress={() => selectTab(tab.value, index)}
                 className={clsx(
                   'grow flex-col-reverse items-center justify-center',
                   hasCount ? 'px-1 pb-2.5' : 'px-2 py-3',

@@ -3,14 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { STAR_VALUES, Stars } from '@/components/ui/Stars';
-import { Text } from '@/components/ui/Text';
+import { Text, useFontSize } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 
 const RATINGS_DESCENDING = [...STAR_VALUES].reverse();
+const DIGIT_WIDTH_EM = 0.7;
 
 export function RatingSpread({ worker }: { worker: WorkerDetail }): ReactNode {
   const { t } = useTranslation();
   const { formatRating } = useFormat();
+  // Every count gets the width of the longest, so that the bars share one scale.
+  const countWidth = String(worker.ratingCount).length * useFontSize('caption') * DIGIT_WIDTH_EM;
   const average = formatRating(worker);
 
   function renderBar(rating: number): ReactNode {
@@ -32,7 +35,7 @@ export function RatingSpread({ worker }: { worker: WorkerDetail }): ReactNode {
             style={{ width: `${(100 * count) / worker.ratingCount}%` }}
           />
         </View>
-        <Text variant="caption" color="muted" className="min-w-8">
+        <Text variant="caption" color="muted" style={{ minWidth: countWidth }}>
           {count}
         </Text>
       </View>

@@ -37,7 +37,7 @@ export const common: typeof zh = {
     Profile: 'Profile',
   },
   offline: {
-    banner: 'You are offline. Showing saved data.',
+    banner: 'You are offline. Updates are paused.',
     action: 'Reconnect to the internet to do this',
     title: 'No saved copy yet',
     message: 'Check your connection. This loads as soon as you are back online.',
@@ -49,6 +49,7 @@ export const common: typeof zh = {
     storage: 'This could not be saved on your phone. Check its free space',
     cannotDial: 'This device cannot make calls. Dial {{number}} from a phone',
     loadFailed: 'This could not be loaded',
+    notFoundHint: 'It may have been removed, or belong to another account.',
     refreshFailed: 'Could not update. Showing an earlier copy.',
     crashTitle: 'This screen stopped working',
     crashMessage: 'Your orders and drafts are safe. Try again.',

@@ -73,6 +73,7 @@ export const customer: typeof zh = {
     privacy: 'Only the worker you choose sees the street address',
     pinRemoved: 'The address changed, so its old pin was removed',
     save: 'Save this address',
+    saveFailed: 'Your request was sent, but the address was not saved for next time',
     change: 'Change',
     changeLabel: 'Change address',
     choose: 'Choose a saved address',

@@ -35,7 +35,7 @@ export const common = {
     Profile: '我的',
   },
   offline: {
-    banner: '当前离线，显示的是上次保存的内容',
+    banner: '当前离线，内容暂停更新',
     action: '当前离线，联网后才能操作',
     title: '这部分内容还没保存到手机',
     message: '请检查网络，连上后会自动加载。',
@@ -47,6 +47,7 @@ export const common = {
     storage: '没能保存到手机，请检查存储空间',
     cannotDial: '这台设备不能打电话，请用手机拨打 {{number}}',
     loadFailed: '没加载出来',
+    notFoundHint: '内容可能已被删除，或者属于另一个账号。',
     refreshFailed: '没能更新，显示的是之前的内容',
     crashTitle: '页面出错了',
     crashMessage: '您的订单和草稿都还在，请重试。',

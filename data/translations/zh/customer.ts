@@ -69,6 +69,7 @@ export const customer = {
     privacy: '详细地址只有您选定的师傅能看到',
     pinRemoved: '地址已修改，原来的定位已清除，可重新定位',
     save: '保存为常用地址',
+    saveFailed: '需求已提交，但地址没能存为常用地址',
     change: '更换',
     changeLabel: '更换地址',
     choose: '选择常用地址',
