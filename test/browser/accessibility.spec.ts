@@ -1,12 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { zh } from '@/data/translations/zh';
-
 import { createUser, generatePhone } from '../support/builders';
 import { expect, test } from './support/fixtures';
+import { SCREEN_CONTENTS } from './support/screenContents';
 import { openScreen, seedScreenTour } from './support/screenTour';
-import { closeSheet, listSheetButtons, openSheet } from './support/sheetTour';
+import { closeSheet, openSheet } from './support/sheets';
 
 const SMALL_PHONE = { width: 360, height: 640 };
 
@@ -21,17 +20,21 @@ async function listSeriousFaults(page: Page) {
 }
 
 for (const role of ['customer', 'worker', 'operator'] as const) {
-  test(`axe finds no serious fault on any ${role} screen or sheet`, async ({ server, openApp }) => {
+  test(`each ${role} link opens its screen, and axe finds no serious fault on it or its sheets`, async ({
+    server,
+    openApp,
+  }) => {
     test.slow();
     const { account, links } = (await seedScreenTour(server))[role];
     const page = await openApp({ account, language: 'zh', viewport: SMALL_PHONE });
 
     for (const [screenName, link] of Object.entries(links)) {
+      const { heading, sheetButtons = [] } = SCREEN_CONTENTS[role][screenName];
       await openScreen(page, link);
-      await expect(page).toHaveURL(`/${link}`);
+      await expect(page.getByRole('heading', { name: heading }).first()).toBeVisible();
       expect.soft(await listSeriousFaults(page), screenName).toEqual([]);
 
-      for (const buttonName of listSheetButtons(zh)[role][screenName] ?? []) {
+      for (const buttonName of sheetButtons) {
         await openSheet(page, buttonName);
         expect.soft(await listSeriousFaults(page), `${screenName}, ${buttonName}`).toEqual([]);
         await closeSheet(page);
