@@ -17,6 +17,9 @@ export type Row<TableName extends keyof Tables> = Selectable<Tables[TableName]>;
 /** pg returns bigint as a string, so counts are cast to int. */
 export const ROW_COUNT = sql<number>`count(*)::int`;
 
+/** The error code of a prepared statement whose result columns a migration has changed. */
+const STALE_STATEMENT_CODE = '0A000';
+
 const statementNames = new Map<string, string>();
 
 function getStatementName(text: string): string {
@@ -31,6 +34,7 @@ function getStatementName(text: string): string {
  */
 function createPreparingClient(client: pg.PoolClient): PostgresPoolClient {
   let connectionError: unknown;
+  let hasStaleStatement = false;
   async function runQuery(text: string, values: unknown[]): Promise<unknown> {
     // A rollback would otherwise queue behind the query that timed out.
     if (connectionError) throw connectionError;
@@ -38,13 +42,15 @@ function createPreparingClient(client: pg.PoolClient): PostgresPoolClient {
       return await client.query({ name: getStatementName(text), text, values });
     } catch (error) {
       if (!(error instanceof pg.DatabaseError)) connectionError = error;
+      else if (error.code === STALE_STATEMENT_CODE) hasStaleStatement = true;
       throw error;
     }
   }
   return {
     // Kysely's type also has a cursor overload, which this server does not use.
     query: runQuery as PostgresPoolClient['query'],
-    release: (shouldDestroy) => client.release(shouldDestroy || connectionError !== undefined),
+    release: (shouldDestroy) =>
+      client.release(shouldDestroy || hasStaleStatement || connectionError !== undefined),
   };
 }
 

@@ -1,9 +1,6 @@
 import { type Kysely, sql } from 'kysely';
 
-/**
- * The feed's cache is valid only if every update changes the revision. A trigger also covers the
- * updates of an earlier release's server during an upgrade, and those made by hand.
- */
+/** The feed's cache needs every update to change the revision, even one made outside the server. */
 const STATEMENTS = `
 alter table requests add column revision int not null default 0;
 
