@@ -47,7 +47,7 @@ export const PRIVACY_EN: LegalText = {
       heading: 'How long we keep it',
       paragraphs: [
         `Records of sign-in codes are kept for ${LIMITS.signInCodeRetentionHours} hours, those that prevent double submissions for ${LIMITS.idempotencyKeyRetentionHours} hours, and notifications for ${LIMITS.notificationRetentionDays} days. A sign-in ends ${LIMITS.sessionLifetimeDays} days after its last use. A photo that was never used, or was replaced, is deleted after ${LIMITS.unusedPhotoRetentionDays} days. The rest is kept until you delete your account, except as the next section says.`,
-        'Drafts, photos and offline copies on your phone are cleared when you sign out or delete your account.',
+        'Drafts, photos and offline copies on a phone are cleared when you sign out or delete your account on that phone.',
       ],
     },
     {

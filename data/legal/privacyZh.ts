@@ -47,7 +47,7 @@ export const PRIVACY_ZH: LegalText = {
       heading: '保存多久',
       paragraphs: [
         `验证码记录保存 ${LIMITS.signInCodeRetentionHours} 小时；防重复提交的记录保存 ${LIMITS.idempotencyKeyRetentionHours} 小时；通知保存 ${LIMITS.notificationRetentionDays} 天；登录状态在最后一次使用 ${LIMITS.sessionLifetimeDays} 天后失效；上传后没有使用或已被替换的照片在 ${LIMITS.unusedPhotoRetentionDays} 天后删除。其余信息保存到您注销账号为止，注销后仍保留的内容见下一节。`,
-        '手机上保存的草稿、照片和离线内容，会在退出登录或注销时清除。',
+        '手机上保存的草稿、照片和离线内容，会在您用这部手机退出登录或注销时清除。',
       ],
     },
     {
