@@ -77,7 +77,10 @@ export function Photo({
           cachePolicy={isSensitive ? 'none' : 'memory-disk'}
           // A full-size photo can be zoomed past the size of its view.
           allowDownscaling={size === 'thumbnail'}
-          onLoad={onLoad}
+          onLoad={() => {
+            setRetryCount(0);
+            onLoad?.();
+          }}
           onError={() => {
             setFailedAttempt(attempt);
             onError?.();
