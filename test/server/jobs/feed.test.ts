@@ -104,3 +104,16 @@ test('workers who ask at the same time each get their own feed', async () => {
     calls.map(({ id }) => [{ id }]),
   );
 });
+
+// A value that PostgreSQL rejected would also fail the other workers' searches in its batch.
+test.each([Number.MIN_VALUE, 1])(
+  'a cursor at the squared chord %d is searched',
+  async (chordSquared) => {
+    const { worker, request } = await publishJob();
+    const cursor = Buffer.from(`${chordSquared},${request.id}`).toString('base64url');
+
+    const answer = await worker.sendRequest('listFeed', { query: { cursor } });
+
+    expect(answer.status).toBe(200);
+  },
+);
