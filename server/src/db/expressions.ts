@@ -1,15 +1,16 @@
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import { type Database, ROW_COUNT } from './database';
-
-/** For `where('id', '=', matchAnyId(ids))`: one statement text for a list of any length. */
-export function matchAnyId(ids: readonly string[]): RawBuilder<string> {
-  return sql`any(${ids}::uuid[])`;
-}
+import type { Operand } from './precompiledQuery';
 
 /** The subquery hides the array's length, for which PostgreSQL would plan each call afresh. */
 export function matchAnyElement<Element>(array: RawBuilder<Element[]>): RawBuilder<Element> {
   return sql`any(array(select unnest(${array})))`;
+}
+
+/** For `where('id', '=', matchAnyId(ids))`: one statement text for a list of any length. */
+export function matchAnyId(ids: Operand<readonly string[]>): RawBuilder<string> {
+  return matchAnyElement(sql`${ids}::uuid[]`);
 }
 
 export async function countRows<Schema, TableName extends keyof Schema>(

@@ -1,11 +1,10 @@
 import { jobSchema } from '@jianglin/contract';
 import buildSerializer from 'fast-json-stringify';
-import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 import type { Context } from '../core/context';
 import type { Database } from '../db/database';
-import { matchAnyElement } from '../db/expressions';
+import { matchAnyId } from '../db/expressions';
 import { type Operands, precompileQuery } from '../db/precompiledQuery';
 import { convertToJsonSchema } from '../http/routeSchema';
 import type { NearestRequest } from '../matching/nearestRequests';
@@ -45,7 +44,7 @@ const requestsQuery = precompileQuery(({ db, now, ids }: Operands<{ now: Date; i
   db
     .selectFrom('requests')
     .select([...selectPublicRequestColumns(now), 'revision'])
-    .where('id', '=', matchAnyElement<string>(sql`${ids}::uuid[]`)),
+    .where('id', '=', matchAnyId(ids)),
 );
 
 /**
