@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 const S3_TEST_PATH = 'test/server/production/s3.test.ts';
 
 const serverTestOptions = {
-  globalSetup: 'test/support/templateDatabase.ts',
+  globalSetup: 'test/support/globalSetup.ts',
   testTimeout: 120_000,
   hookTimeout: 120_000,
   expect: { poll: { timeout: 30_000, interval: 20 } },

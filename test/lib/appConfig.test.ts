@@ -2,14 +2,14 @@ import { execFileSync } from 'node:child_process';
 import { expect, test, vi } from 'vitest';
 
 import createConfig from '../../app.config';
+import { EXPO_ENVIRONMENT } from '@/dev/expoEnvironment';
 
 const config = JSON.parse(
   execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
     encoding: 'utf8',
     env: {
       ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
+      ...EXPO_ENVIRONMENT,
       EXPO_PUBLIC_API_URL: 'https://api.example.com/',
       ANDROID_MAPS_API_KEY: 'test-maps-key',
     },

@@ -2,8 +2,8 @@ import { migrateDatabase } from '@jianglin/server/db/migrate';
 
 import { createTestDatabase } from './testDatabase';
 
-/** Global set-up for Vitest and Playwright. Returns the teardown. */
-export default async function createTemplateDatabase() {
+/** Creates the database that `createTestDatabase` clones. Returns the function that drops it. */
+export async function createTemplateDatabase() {
   const template = await createTestDatabase('template0');
   await migrateDatabase(template.url);
   process.env.TEST_TEMPLATE_DATABASE = template.name;

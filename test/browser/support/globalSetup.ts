@@ -1,4 +1,4 @@
-import createTemplateDatabase from '../../support/templateDatabase';
+import { createTemplateDatabase } from '../../support/templateDatabase';
 import { buildWebApp } from './webApp';
 
 export default async function setUpBrowserTests() {

@@ -1,7 +1,7 @@
 import { reviewOrder } from '../../support/apiActions';
 import { createOrder, createUser } from '../../support/builders';
 import { expect, test } from '../support/fixtures';
-import { uploadPhoto } from '../support/photos';
+import { getCameraButton, uploadPhoto } from '../support/photos';
 
 test("a customer sees the worker's approved certificate and reply on their page", async ({
   server,
@@ -15,11 +15,7 @@ test("a customer sees the worker's approved certificate and reply on their page"
   const workerPage = await openApp({ account: worker, path: 'certificates' });
   await workerPage.getByRole('button', { name: 'Add certificate' }).click();
   await workerPage.getByRole('radio', { name: 'Electrician' }).click();
-  await uploadPhoto(
-    workerPage
-      .getByRole('dialog', { name: 'Add certificate' })
-      .getByRole('button', { name: 'Take photo' }),
-  );
+  await uploadPhoto(getCameraButton(workerPage.getByRole('dialog', { name: 'Add certificate' })));
   await workerPage.getByRole('textbox', { name: 'Expiry date' }).fill(`${expiryYear}0517`);
   await workerPage.getByRole('button', { name: 'Submit for checking' }).click();
   const certificateCard = workerPage.getByRole('group', { name: 'Electrician' });

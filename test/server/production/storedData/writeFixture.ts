@@ -13,7 +13,7 @@ import { seedJob } from '@/dev/seed/seedJobs';
 import { version } from '@/package.json';
 import { DAY_SECONDS } from '@/test/support/clockControl';
 import { connectSocket } from '@/test/support/sockets';
-import createTemplateDatabase from '@/test/support/templateDatabase';
+import { createTemplateDatabase } from '@/test/support/templateDatabase';
 import { startTestServer, type TestServer } from '@/test/support/testServer';
 
 import { fetchAnswer, type FixtureManifest } from './answers';
